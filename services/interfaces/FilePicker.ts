@@ -1,0 +1,19 @@
+export interface PickedFile {
+  /** Valid for `FileStore.importFile` only. */
+  uri: string;
+  name: string;
+  /** Null when the system does not report it. */
+  sizeBytes: number | null;
+}
+
+export interface PickOptions {
+  maxFileCount: number;
+}
+
+/** Each method resolves to an empty array when the user cancels. */
+export interface FilePicker {
+  pickDocuments(options: PickOptions & { mimeTypes: string[] }): Promise<PickedFile[]>;
+  pickGalleryImages(options: PickOptions): Promise<PickedFile[]>;
+  /** Opens the system camera for one photo. */
+  capturePhoto(): Promise<PickedFile[] | 'permissionDenied'>;
+}

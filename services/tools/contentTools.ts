@@ -1,0 +1,3 @@
+import type { ToolDefinition } from './ToolDefinition';
+
+export const contentTools: ToolDefinition[] = [];
