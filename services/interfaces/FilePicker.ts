@@ -16,4 +16,6 @@ export interface FilePicker {
   pickGalleryImages(options: PickOptions): Promise<PickedFile[]>;
   /** Opens the system camera for one photo. */
   capturePhoto(): Promise<PickedFile[] | 'permissionDenied'>;
+  /** Deletes the temporary copy that the picker may have made. Call it once `file` is imported or refused. */
+  releaseFile(file: PickedFile): void;
 }

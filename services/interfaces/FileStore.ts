@@ -4,6 +4,8 @@
  */
 export type FilePath = string;
 
+export const CACHE_PATH_PREFIX = 'cache/';
+
 export interface FileReader {
   readonly sizeBytes: number;
   /** Returns up to `length` bytes from `offset`; fewer at the end of the file. */
@@ -28,7 +30,7 @@ export interface FileStore {
   listNames(directoryPath: FilePath): string[];
   copyFile(sourcePath: FilePath, destinationPath: FilePath): Promise<void>;
   moveFile(sourcePath: FilePath, destinationPath: FilePath): Promise<void>;
-  /** Brings a file that a picker or native module produced into app storage. The user's original is kept. */
+  /** Copies a file that a picker or native module produced into app storage. The source is kept. */
   importFile(sourceUri: string, destinationPath: FilePath): Promise<void>;
   /** Deletes a file, or a directory with its contents. Does nothing when `path` does not exist. */
   deletePath(path: FilePath): void;
