@@ -1,4 +1,8 @@
 import type { FilePath } from './FileStore';
+import type { ImageSize } from './ImageCodec';
+
+export const POINTS_PER_INCH = 72;
+export const PAGE_JPEG_QUALITY_PERCENT = 88;
 
 export interface RasterizeRequest {
   pageIndex: number;
@@ -11,7 +15,8 @@ export interface RasterizeRequest {
 
 export interface RasterizedDocument {
   /** Renders the page's crop box, as displayed, on white. */
-  rasterizePage(request: RasterizeRequest): Promise<{ widthPx: number; heightPx: number }>;
+  rasterizePage(request: RasterizeRequest): Promise<ImageSize>;
+  /** Waits for the pending pages. `rasterizePage` rejects afterwards. */
   close(): Promise<void>;
 }
 
