@@ -1,4 +1,5 @@
-import type { PDFDict } from 'pdf-lib';
+import { PDFName, type PDFDict } from 'pdf-lib';
+import { toName } from './objects';
 import type { ByteRange, StreamBody } from './streams/StreamBody';
 
 /** The numbers of an indirect object in its file. */
@@ -19,4 +20,9 @@ export interface Encryptor {
   encryptDict: PDFDict;
   encryptString(bytes: Uint8Array): Uint8Array;
   encryptStream(body: StreamBody): StreamBody;
+}
+
+/** The /Contents of a signature dictionary is never encrypted. */
+export function isUnencryptedEntry(dict: PDFDict, key: PDFName): boolean {
+  return key === PDFName.Contents && dict.has(toName('ByteRange'));
 }

@@ -11,11 +11,10 @@ import {
   type PDFContext,
   type PDFObject,
 } from 'pdf-lib';
+import { MAX_REFERENCE_DEPTH } from './limits';
 import { decodeTextString } from './strings';
 
 // Real files often hold a value of the wrong type. pdf-lib's typed lookups throw on it; these return undefined.
-
-export const MAX_ALIAS_DEPTH = 16;
 
 const namesByKey = new Map<string, PDFName>();
 
@@ -30,7 +29,7 @@ export function toName(key: string): PDFName {
 export function resolveObject(context: PDFContext, object: PDFObject | undefined): PDFObject | undefined {
   let value = object;
   for (let depth = 0; value instanceof PDFRef; depth++) {
-    if (depth === MAX_ALIAS_DEPTH) return undefined;
+    if (depth === MAX_REFERENCE_DEPTH) return undefined;
     value = context.lookup(value);
   }
   return value === PDFNull ? undefined : value;

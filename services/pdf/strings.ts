@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { PDFHexString, pdfDocEncodingDecode, type PDFString } from 'pdf-lib';
+import { PDFHexString, pdfDocEncodingDecode, PDFString } from 'pdf-lib';
 
 const MAX_ARGUMENT_COUNT = 8192;
 const ESCAPE_PATTERN = /\\(?:([0-7]{1,3})|\r\n?|\n|([^]))/g;
@@ -16,7 +16,9 @@ export function decodeLatin1(bytes: Uint8Array): string {
 }
 
 export function encodeLatin1(text: string): Uint8Array {
-  return strToU8(text, true);
+  // The UTF-8 encoder is native, and gives the same bytes when the text is ASCII.
+  const utf8Bytes = strToU8(text);
+  return utf8Bytes.length === text.length ? utf8Bytes : strToU8(text, true);
 }
 
 function unescapeLiteral(literal: string): string {
@@ -55,4 +57,9 @@ export function decodeTextString(string: PDFString | PDFHexString): string {
     text += String.fromCharCode(view.getUint16(offset, isLittleEndian));
   }
   return text;
+}
+
+/** `PDFString.of` does not escape its argument. */
+export function createLiteralString(bytes: Uint8Array): PDFString {
+  return PDFString.of(decodeLatin1(bytes).replace(/[()\\]/g, '\\$&').replace(/\r/g, '\\r'));
 }

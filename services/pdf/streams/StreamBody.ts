@@ -23,7 +23,9 @@ function* readRangeChunks(range: ByteRange): Generator<Uint8Array> {
 
 export function createRangeBody(range: ByteRange): StreamBody {
   return {
-    length: range.length,
+    get length() {
+      return range.length;
+    },
     readChunks: () =>
       range.length <= CHUNK_LENGTH ? [range.readBytes(0, range.length)] : readRangeChunks(range),
   };

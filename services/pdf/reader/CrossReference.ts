@@ -1,0 +1,29 @@
+import type { PDFDict } from 'pdf-lib';
+import { JobError } from '@/services/jobs/JobError';
+import { MAX_OBJECT_COUNT } from '../limits';
+
+export type ObjectLocation =
+  | { kind: 'free' }
+  | { kind: 'file'; offset: number; generationNumber: number }
+  | { kind: 'objectStream'; streamNumber: number };
+
+export interface CrossReference {
+  /** By object number. */
+  locations: Map<number, ObjectLocation>;
+  trailer: PDFDict;
+  /** The section that an incremental update would follow. Undefined when the data was rebuilt by a scan. */
+  lastSection?: { offset: number; isStream: boolean };
+}
+
+export function assertObjectCount(objectCount: number): void {
+  if (objectCount > MAX_OBJECT_COUNT) {
+    throw new JobError('fileTooLarge', `objectCount=${objectCount} exceeds ${MAX_OBJECT_COUNT}`);
+  }
+}
+
+/** Copies the entries of `olderTrailer` that `trailer` lacks. */
+export function inheritTrailerEntries(trailer: PDFDict, olderTrailer: PDFDict): void {
+  for (const [key, value] of olderTrailer.entries()) {
+    if (!trailer.has(key)) trailer.set(key, value);
+  }
+}

@@ -1,0 +1,120 @@
+import type { PDFDict } from 'pdf-lib';
+import type { FilePath } from '@/services/interfaces/FileStore';
+import type { Checkpoint } from '@/services/jobs/createCheckpoint';
+import { createCorruptFileError, isCorruptFileError } from '../errors';
+import { getDict, getEntry, getItems, isString, resolveObject } from '../objects';
+import { ObjectStore } from '../ObjectStore';
+import type { PdfDocument, PdfJob } from '../PdfDocument';
+import { openDecryptor } from '../security/openDecryptor';
+import { getStringBytes } from '../strings';
+import type { CrossReference } from './CrossReference';
+import { FileSource } from './FileSource';
+import { PdfFile } from './PdfFile';
+import { readCrossReference } from './readCrossReference';
+import { scanFile, type FileScan } from './scanFile';
+
+export interface PdfInput {
+  path: FilePath;
+  password?: string;
+}
+
+export interface OpenPdfDocument extends PdfDocument {
+  readonly file: PdfFile;
+  readonly lastSection: CrossReference['lastSection'];
+  /** Objects and streams that are not in memory cannot be read afterwards. */
+  close(): void;
+}
+
+type LoadedFile = Pick<OpenPdfDocument, 'file' | 'lastSection' | 'trailer' | 'catalog'>;
+
+async function authenticate(job: PdfJob, file: PdfFile, trailer: PDFDict, password?: string): Promise<void> {
+  if (!getEntry(trailer, 'Encrypt')) return;
+  const encryptDict = getDict(trailer, 'Encrypt');
+  if (!encryptDict) throw createCorruptFileError('/Encrypt is not a dictionary');
+  const firstId = resolveObject(file.context, getItems(trailer, 'ID')[0]);
+  const fileId = isString(firstId) ? getStringBytes(firstId) : new Uint8Array(0);
+  const { checkpoint, services } = job;
+  file.decryptor = await openDecryptor({ pdfCrypto: services.pdfCrypto, checkpoint, encryptDict, fileId, password });
+}
+
+function getCatalog(trailer: PDFDict): PDFDict {
+  const catalog = getDict(trailer, 'Root');
+  if (!catalog || !getDict(catalog, 'Pages')) throw createCorruptFileError('no catalog with a page tree');
+  return catalog;
+}
+
+async function loadIntactFile(job: PdfJob, file: PdfFile, password?: string): Promise<LoadedFile> {
+  const { locations, trailer, lastSection } = await readCrossReference(file.source, file, job.checkpoint);
+  file.locations = locations;
+  // When every offset is wrong, a scan that yields is better than the one that a lookup would start.
+  for (const [objectNumber, location] of locations) {
+    if (location.kind !== 'file') continue;
+    if (file.readObjectAt(objectNumber, location)) break;
+    throw createCorruptFileError(`objectNumber=${objectNumber} is not at offset=${location.offset}`);
+  }
+  await authenticate(job, file, trailer, password);
+  return { file, lastSection, trailer, catalog: getCatalog(trailer) };
+}
+
+async function addObjectStreamMembers(file: PdfFile, scan: FileScan, checkpoint: Checkpoint): Promise<void> {
+  for (const { objectNumber: streamNumber, offset } of scan.objectStreams) {
+    await checkpoint.yieldIfDue();
+    for (const objectNumber of file.getObjectStream(streamNumber)?.getObjectNumbers() ?? []) {
+      const location = file.locations.get(objectNumber);
+      const isSuperseded = location?.kind === 'file' && location.offset >= offset;
+      if (!isSuperseded) file.locations.set(objectNumber, { kind: 'objectStream', streamNumber });
+    }
+  }
+}
+
+async function loadDamagedFile(job: PdfJob, file: PdfFile, password?: string): Promise<LoadedFile> {
+  const scan = scanFile(file.source, file);
+  let step = scan.next();
+  for (; !step.done; step = scan.next()) {
+    if (job.checkpoint.isDue()) await job.checkpoint.yieldIfDue();
+  }
+  const { locations, trailer } = step.value;
+  file.locations = file.scannedLocations = locations;
+  await authenticate(job, file, trailer, password);
+  await addObjectStreamMembers(file, step.value, job.checkpoint);
+  return { file, lastSection: undefined, trailer, catalog: getCatalog(trailer) };
+}
+
+/** Reads only the cross-reference data and the catalog. Documents that share a `store` can be combined. */
+export async function openPdfDocument(job: PdfJob, input: PdfInput, store = new ObjectStore()): Promise<OpenPdfDocument> {
+  const reader = job.services.fileStore.openReader(input.path);
+  try {
+    const source = new FileSource(reader);
+    const loaded = await loadIntactFile(job, new PdfFile(source, store), input.password).catch((error: unknown) => {
+      if (!isCorruptFileError(error)) throw error;
+      return loadDamagedFile(job, new PdfFile(source, store), input.password);
+    });
+    const { decryptor } = loaded.file;
+    return {
+      ...loaded,
+      store,
+      context: store.context,
+      version: source.version,
+      isEncrypted: decryptor !== undefined,
+      password: decryptor?.requiresPassword ? input.password : undefined,
+      close: () => reader.close(),
+    };
+  } catch (error) {
+    reader.close();
+    throw error;
+  }
+}
+
+/** Opens the document for the duration of `callback`. */
+export async function withPdfDocument<Result>(
+  job: PdfJob,
+  input: PdfInput,
+  callback: (pdf: OpenPdfDocument) => Promise<Result>,
+): Promise<Result> {
+  const pdf = await openPdfDocument(job, input);
+  try {
+    return await callback(pdf);
+  } finally {
+    pdf.close();
+  }
+}

@@ -1,0 +1,81 @@
+import { zlibSync } from 'fflate';
+import type { Checkpoint } from '@/services/jobs/createCheckpoint';
+import type { Encryptor } from '../encryption';
+import { createBytesBody, type StreamBody } from '../streams/StreamBody';
+import { encodeLatin1 } from '../strings';
+import type { ObjectQueue } from './ObjectQueue';
+import type { OutputFile } from './OutputFile';
+import { FIRST_ROW, type CrossReferenceRow } from './writeCrossReference';
+
+// Deflate runs without yielding, and gains little from input beyond its 32 KB window.
+const OBJECT_STREAM_LENGTH = 32 * 1024;
+
+/** Writes serialized objects to the file or into object streams, and records where each one is. */
+export class ObjectWriter {
+  /** Indexed by object number. */
+  readonly rows: CrossReferenceRow[] = [FIRST_ROW];
+  private readonly output: OutputFile;
+  private readonly queue: ObjectQueue;
+  private readonly checkpoint: Checkpoint;
+  private readonly encryptor: Encryptor | undefined;
+  private memberNumbers: number[] = [];
+  private memberIndexText = '';
+  private memberText = '';
+
+  constructor(output: OutputFile, queue: ObjectQueue, checkpoint: Checkpoint, encryptor?: Encryptor) {
+    this.output = output;
+    this.queue = queue;
+    this.checkpoint = checkpoint;
+    this.encryptor = encryptor;
+  }
+
+  get isObjectStreamFull(): boolean {
+    return this.memberText.length >= OBJECT_STREAM_LENGTH;
+  }
+
+  writeObject(objectNumber: number, text: string): void {
+    this.startObject(objectNumber);
+    this.output.writeText(`${text}\nendobj\n`);
+  }
+
+  /** `entries` has no /Length. */
+  async writeStream(objectNumber: number, entries: string, plainBody: StreamBody): Promise<void> {
+    const body = this.encryptor?.encryptStream(plainBody) ?? plainBody;
+    this.startObject(objectNumber);
+    this.output.writeText(`<<${entries}/Length ${body.length}>>\nstream\n`);
+    await this.output.writeBody(body, this.checkpoint);
+    this.output.writeText('\nendstream\nendobj\n');
+  }
+
+  addToObjectStream(objectNumber: number, text: string): void {
+    this.memberNumbers.push(objectNumber);
+    this.memberIndexText += `${objectNumber} ${this.memberText.length} `;
+    this.memberText += `${text}\n`;
+  }
+
+  async flushObjectStream(): Promise<void> {
+    const { memberNumbers, memberIndexText, memberText } = this;
+    if (memberNumbers.length === 0) return;
+    this.memberNumbers = [];
+    this.memberIndexText = this.memberText = '';
+    await this.checkpoint.yieldIfDue();
+    const streamNumber = this.queue.allocateNumber();
+    memberNumbers.forEach((objectNumber, index) => {
+      this.setRow({ objectNumber, type: 2, offsetOrStreamNumber: streamNumber, generationOrIndex: index });
+    });
+    const entries = `/Type/ObjStm/N ${memberNumbers.length}/First ${memberIndexText.length}/Filter/FlateDecode`;
+    const bytes = zlibSync(encodeLatin1(memberIndexText + memberText), { level: 3 });
+    await this.writeStream(streamNumber, entries, createBytesBody(bytes));
+  }
+
+  private startObject(objectNumber: number): void {
+    this.setRow({ objectNumber, type: 1, offsetOrStreamNumber: this.output.offset, generationOrIndex: 0 });
+    this.output.writeText(`${objectNumber} 0 obj\n`);
+  }
+
+  private setRow(row: CrossReferenceRow): void {
+    // Objects are written out of order, and a write far past the end would make the array sparse and slow.
+    while (this.rows.length < row.objectNumber) this.rows.push(FIRST_ROW);
+    this.rows[row.objectNumber] = row;
+  }
+}

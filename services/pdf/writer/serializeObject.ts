@@ -1,0 +1,35 @@
+import { PDFArray, PDFDict, PDFRef, type PDFName, type PDFObject } from 'pdf-lib';
+import { isUnencryptedEntry, type Encryptor } from '../encryption';
+import { isString } from '../objects';
+import { createHexString, getStringBytes } from '../strings';
+
+export interface Serialization {
+  /** Returns the reference as the output numbers it, or "null". */
+  formatRef(ref: PDFRef): string;
+  encryptor?: Encryptor;
+}
+
+/** Returns the entries without the enclosing `<<` and `>>`. A null value is the same as no entry. */
+export function serializeEntries(dict: PDFDict, serialization: Serialization, omittedKey?: PDFName): string {
+  let text = '';
+  for (const [key, value] of dict.entries()) {
+    if (key === omittedKey) continue;
+    const isUnencrypted = serialization.encryptor && isUnencryptedEntry(dict, key);
+    const valueText = serializeObject(value, isUnencrypted ? { formatRef: serialization.formatRef } : serialization);
+    if (valueText !== 'null') text += `${key.asString()} ${valueText}`;
+  }
+  return text;
+}
+
+/** Serializes any object but a stream to Latin-1 text. */
+export function serializeObject(object: PDFObject, serialization: Serialization): string {
+  if (object instanceof PDFRef) return serialization.formatRef(object);
+  if (object instanceof PDFDict) return `<<${serializeEntries(object, serialization)}>>`;
+  if (object instanceof PDFArray) {
+    return `[${object.asArray().map((item) => serializeObject(item, serialization)).join(' ')}]`;
+  }
+  if (serialization.encryptor && isString(object)) {
+    return createHexString(serialization.encryptor.encryptString(getStringBytes(object))).toString();
+  }
+  return object.toString();
+}

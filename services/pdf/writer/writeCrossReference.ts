@@ -1,0 +1,90 @@
+import { Zlib } from 'fflate';
+import type { Checkpoint } from '@/services/jobs/createCheckpoint';
+import { concatenateChunks } from '../streams/StreamBody';
+import type { OutputFile } from './OutputFile';
+
+const ROWS_PER_STEP = 1024;
+const FIELD_WIDTHS = [1, 5, 2];
+const ROW_LENGTH = 8;
+
+/** One row of a cross-reference section, with the fields of ISO 32000 table 18. */
+export interface CrossReferenceRow {
+  objectNumber: number;
+  /** 0 is free, 1 is in the file and 2 is in an object stream. */
+  type: 0 | 1 | 2;
+  offsetOrStreamNumber: number;
+  generationOrIndex: number;
+}
+
+export const FIRST_ROW: CrossReferenceRow = { objectNumber: 0, type: 0, offsetOrStreamNumber: 0, generationOrIndex: 65535 };
+
+export interface CrossReferenceSection {
+  /** Ordered by object number. */
+  rows: CrossReferenceRow[];
+  /** The lowest object number that the file does not use. */
+  size: number;
+  /** Serialized, without /Size. */
+  trailerEntries: string;
+}
+
+/** Groups the rows into runs of consecutive object numbers. */
+function groupSubsections(rows: CrossReferenceRow[]): { firstNumber: number; rows: CrossReferenceRow[] }[] {
+  const subsections: ReturnType<typeof groupSubsections> = [];
+  let startIndex = 0;
+  rows.forEach(({ objectNumber }, index) => {
+    if (rows[index + 1]?.objectNumber === objectNumber + 1) return;
+    subsections.push({ firstNumber: objectNumber - (index - startIndex), rows: rows.slice(startIndex, index + 1) });
+    startIndex = index + 1;
+  });
+  return subsections;
+}
+
+function formatTableRow({ type, offsetOrStreamNumber, generationOrIndex }: CrossReferenceRow): string {
+  const generation = generationOrIndex === 0 ? '00000' : `${generationOrIndex}`.padStart(5, '0');
+  return `${`${offsetOrStreamNumber}`.padStart(10, '0')} ${generation} ${type === 0 ? 'f' : 'n'} \n`;
+}
+
+export async function writeCrossReferenceTable(output: OutputFile, section: CrossReferenceSection, checkpoint: Checkpoint): Promise<void> {
+  const startOffset = output.offset;
+  output.writeText('xref\n');
+  for (const { firstNumber, rows } of groupSubsections(section.rows)) {
+    output.writeText(`${firstNumber} ${rows.length}\n`);
+    for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
+      output.writeText(rows.slice(index, index + ROWS_PER_STEP).map(formatTableRow).join(''));
+      if (checkpoint.isDue()) await checkpoint.yieldIfDue();
+    }
+  }
+  output.writeText(`trailer\n<</Size ${section.size}${section.trailerEntries}>>\nstartxref\n${startOffset}\n%%EOF\n`);
+}
+
+function encodeStreamRows(rows: CrossReferenceRow[]): Uint8Array {
+  const view = new DataView(new ArrayBuffer(rows.length * ROW_LENGTH));
+  rows.forEach(({ type, offsetOrStreamNumber, generationOrIndex }, index) => {
+    view.setUint8(index * ROW_LENGTH, type);
+    view.setUint8(index * ROW_LENGTH + 1, offsetOrStreamNumber / 2 ** 32);
+    view.setUint32(index * ROW_LENGTH + 2, offsetOrStreamNumber);
+    view.setUint16(index * ROW_LENGTH + 6, generationOrIndex);
+  });
+  return new Uint8Array(view.buffer);
+}
+
+/** The stream itself takes the object number `section.size`. */
+export async function writeCrossReferenceStream(output: OutputFile, section: CrossReferenceSection, checkpoint: Checkpoint): Promise<void> {
+  const { size, trailerEntries } = section;
+  const startOffset = output.offset;
+  const rows = section.rows.concat({ objectNumber: size, type: 1, offsetOrStreamNumber: startOffset, generationOrIndex: 0 });
+  const chunks: Uint8Array[] = [];
+  const deflate = new Zlib({ level: 1 }, (chunk) => chunks.push(chunk));
+  for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
+    deflate.push(encodeStreamRows(rows.slice(index, index + ROWS_PER_STEP)), index + ROWS_PER_STEP >= rows.length);
+    await checkpoint.yieldIfDue();
+  }
+  const bytes = concatenateChunks(chunks);
+  const index = groupSubsections(rows).map((subsection) => `${subsection.firstNumber} ${subsection.rows.length}`);
+  output.writeText(
+    `${size} 0 obj\n<</Type/XRef/Size ${size + 1}/W[${FIELD_WIDTHS.join(' ')}]/Index[${index.join(' ')}]` +
+      `${trailerEntries}/Filter/FlateDecode/Length ${bytes.length}>>\nstream\n`,
+  );
+  output.writeBytes(bytes);
+  output.writeText(`\nendstream\nendobj\nstartxref\n${startOffset}\n%%EOF\n`);
+}
