@@ -1,4 +1,4 @@
-import { PDFNull, PDFRef, type PDFContext, type PDFObject } from 'pdf-lib';
+import { PDFNull, PDFRef, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
 import { createContext, type IndirectObjects } from './pdfLibInternals';
 
 export interface ObjectSource {

@@ -1,4 +1,4 @@
-import type { PDFContext, PDFDict } from 'pdf-lib';
+import type { PDFContext, PDFDict } from 'pdf-lib/cjs';
 import type { ProcessingServices } from '@/services/interfaces/ProcessingServices';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { ObjectStore } from './ObjectStore';

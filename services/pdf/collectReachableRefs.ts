@@ -1,4 +1,4 @@
-import { PDFRef, type PDFObject } from 'pdf-lib';
+import { PDFRef, type PDFObject } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { getEntry, visitDirectObjects } from './objects';
 import type { PdfDocument } from './PdfDocument';

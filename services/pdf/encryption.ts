@@ -1,4 +1,4 @@
-import { PDFName, type PDFDict } from 'pdf-lib';
+import { PDFName, type PDFDict } from 'pdf-lib/cjs';
 import { toName } from './objects';
 import type { ByteRange, StreamBody } from './streams/StreamBody';
 
@@ -11,6 +11,8 @@ export interface ObjectId {
 export interface Decryptor {
   /** False when the empty user password opens the file. */
   requiresPassword: boolean;
+  /** False when a wrong password was given for a file that opens without one. */
+  isPasswordCorrect: boolean;
   decryptString(bytes: Uint8Array, id: ObjectId): Uint8Array;
   /** Reads nothing from `range` until the returned body is used. */
   decryptStream(dict: PDFDict, range: ByteRange, id: ObjectId): StreamBody;

@@ -22,15 +22,23 @@ async function hasSignature({ context, catalog }: PdfDocument, checkpoint: Check
 }
 
 /** Reads no page content. Resolves when the password is missing, and rejects when it is incorrect. */
-export async function inspectPdf(services: PdfServices, path: FilePath, password?: string): Promise<PdfSummary> {
+export async function inspectPdf(
+  services: PdfServices,
+  path: FilePath,
+  password?: string,
+): Promise<PdfSummary> {
   const checkpoint = createCheckpoint();
   try {
-    return await withPdfDocument({ services, checkpoint }, { path, password: password || undefined }, async (pdf) => ({
-      pageCount: (await getPages(pdf, checkpoint)).length,
-      isEncrypted: pdf.isEncrypted,
-      requiresPassword: pdf.password !== undefined,
-      isSigned: await hasSignature(pdf, checkpoint),
-    }));
+    return await withPdfDocument(
+      { services, checkpoint },
+      { path, password: password || undefined },
+      async (pdf) => ({
+        pageCount: (await getPages(pdf, checkpoint)).length,
+        isEncrypted: pdf.isEncrypted,
+        requiresPassword: pdf.password !== undefined,
+        isSigned: await hasSignature(pdf, checkpoint),
+      }),
+    );
   } catch (error) {
     if (!(error instanceof JobError) || error.code !== 'passwordRequired') throw error;
     return { pageCount: null, isEncrypted: true, requiresPassword: true, isSigned: false };

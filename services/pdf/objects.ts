@@ -10,7 +10,7 @@ import {
   PDFString,
   type PDFContext,
   type PDFObject,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 import { MAX_REFERENCE_DEPTH } from './limits';
 import { decodeTextString } from './strings';
 

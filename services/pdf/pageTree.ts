@@ -1,4 +1,4 @@
-import { PDFDict, PDFRef, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { createCorruptFileError } from './errors';
 import { MAX_NESTING_DEPTH } from './limits';
@@ -115,7 +115,11 @@ export async function readPageTree(pdf: PdfDocument, checkpoint: Checkpoint): Pr
     throw createCorruptFileError(`page tree has pageCount=${pages.length}, expected ${declaredCount}`);
   }
   isRepaired ||= hasMissingNode || declaredCount !== pages.length;
-  if (isRepaired) setPages(pdf, pages.map((page) => page.ref));
+  if (isRepaired)
+    setPages(
+      pdf,
+      pages.map((page) => page.ref),
+    );
   return { pages, isRepaired };
 }
 

@@ -1,4 +1,4 @@
-import { PDFContext, PDFNumber, type PDFObject, type PDFRef } from 'pdf-lib';
+import { PDFContext, PDFNumber, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
 
 // Every use of pdf-lib's non-public members is in this file; package.json pins the version.
 

@@ -12,5 +12,11 @@ export async function savePdfOutput(
 ): Promise<ToolOutput> {
   const path = toolContext.createTemporaryPath('pdf');
   await writePdf(toolContext, pdf, path, { reportProgress: toolContext.reportProgress, ...options });
-  return { path, format: 'pdf', label, pageCount, isEncrypted: getOutputPassword(pdf, options) !== undefined };
+  return {
+    path,
+    format: 'pdf',
+    label,
+    pageCount,
+    isEncrypted: getOutputPassword(pdf, options) !== undefined,
+  };
 }

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { PDFHexString, pdfDocEncodingDecode, PDFString } from 'pdf-lib';
+import { PDFHexString, pdfDocEncodingDecode, PDFString } from 'pdf-lib/cjs';
 
 const MAX_ARGUMENT_COUNT = 8192;
 const ESCAPE_PATTERN = /\\(?:([0-7]{1,3})|\r\n?|\n|([^]))/g;
@@ -61,5 +61,9 @@ export function decodeTextString(string: PDFString | PDFHexString): string {
 
 /** `PDFString.of` does not escape its argument. */
 export function createLiteralString(bytes: Uint8Array): PDFString {
-  return PDFString.of(decodeLatin1(bytes).replace(/[()\\]/g, '\\$&').replace(/\r/g, '\\r'));
+  return PDFString.of(
+    decodeLatin1(bytes)
+      .replace(/[()\\]/g, '\\$&')
+      .replace(/\r/g, '\\r'),
+  );
 }

@@ -1,4 +1,4 @@
-import { PDFNumber, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib';
+import { PDFNumber, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { getEntry, getItems, isString, resolveDict, resolveObject } from './objects';
 import { createLiteralString, encodeLatin1, getByteString } from './strings';
@@ -88,7 +88,9 @@ export async function buildTree<Key extends string | number>(
   const leafRefs: PDFObject[] = [];
   for (let index = 0; index < keys.length; index += MAX_LEAF_ENTRY_COUNT) {
     await checkpoint.yieldIfDue();
-    const items = keys.slice(index, index + MAX_LEAF_ENTRY_COUNT).flatMap((key) => [kind.encodeKey(key), values.get(key)]);
+    const items = keys
+      .slice(index, index + MAX_LEAF_ENTRY_COUNT)
+      .flatMap((key) => [kind.encodeKey(key), values.get(key)]);
     if (keys.length <= MAX_LEAF_ENTRY_COUNT) return context.register(context.obj({ [kind.leafKey]: items }));
     const limits = [items[0], items[items.length - 2]];
     leafRefs.push(context.register(context.obj({ Limits: limits, [kind.leafKey]: items })));

@@ -1,4 +1,4 @@
-import type { PDFDict } from 'pdf-lib';
+import type { PDFDict } from 'pdf-lib/cjs';
 import { JobError } from '@/services/jobs/JobError';
 import { MAX_OBJECT_COUNT } from '../limits';
 
@@ -7,12 +7,19 @@ export type ObjectLocation =
   | { kind: 'file'; offset: number; generationNumber: number }
   | { kind: 'objectStream'; streamNumber: number };
 
+export interface CrossReferenceSectionInfo {
+  offset: number;
+  isStream: boolean;
+  /** The lowest object number above those that the file uses. */
+  size: number;
+}
+
 export interface CrossReference {
   /** By object number. */
   locations: Map<number, ObjectLocation>;
   trailer: PDFDict;
   /** The section that an incremental update would follow. Undefined when the data was rebuilt by a scan. */
-  lastSection?: { offset: number; isStream: boolean };
+  lastSection?: CrossReferenceSectionInfo;
 }
 
 export function assertObjectCount(objectCount: number): void {

@@ -46,7 +46,7 @@ export class FileSource implements ByteRange {
   findKeyword(keyword: string, startOffset: number): number {
     const firstByte = keyword.charCodeAt(0);
     let length = BLOCK_LENGTH / 8;
-    for (let offset = startOffset; offset < this.length; ) {
+    for (let offset = startOffset; offset < this.length;) {
       const bytes = this.readBytes(offset, length + keyword.length);
       for (let index = bytes.indexOf(firstByte); index >= 0; index = bytes.indexOf(firstByte, index + 1)) {
         let matchLength = 1;

@@ -10,7 +10,7 @@ import {
   type PDFContext,
   type PDFObject,
   type PDFRef,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 import { createCorruptFileError } from '../errors';
 import { MAX_NESTING_DEPTH } from '../limits';
 import { createNumberFromText } from '../pdfLibInternals';

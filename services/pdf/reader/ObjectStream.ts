@@ -1,4 +1,4 @@
-import type { PDFObject, PDFStream } from 'pdf-lib';
+import type { PDFObject, PDFStream } from 'pdf-lib/cjs';
 import { getNumber } from '../objects';
 import { decodeStream } from '../streams/decodeStream';
 import { decodeLatin1 } from '../strings';
@@ -25,6 +25,8 @@ export class ObjectStream {
 
   parseObject(objectNumber: number, scope: ParserScope): PDFObject | undefined {
     const startIndex = this.startIndexes.get(objectNumber);
-    return startIndex === undefined ? undefined : new ObjectParser(this.text, startIndex, scope).parseObject();
+    return startIndex === undefined
+      ? undefined
+      : new ObjectParser(this.text, startIndex, scope).parseObject();
   }
 }

@@ -1,10 +1,8 @@
-import { PDFDict, PDFStream, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib';
+import { PDFDict, PDFStream, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
 import type { Decryptor } from '../encryption';
 import { createCorruptFileError } from '../errors';
 import { MAX_REFERENCE_DEPTH } from '../limits';
 import { ObjectStore, type ObjectSource } from '../ObjectStore';
-import { LazyStream } from '../streams/LazyStream';
-import { createRangeBody } from '../streams/StreamBody';
 import type { ObjectLocation } from './CrossReference';
 import { decryptStrings } from './decryptStrings';
 import type { FileSource } from './FileSource';
@@ -12,6 +10,8 @@ import { parseIndirectObjectAt, StreamRange } from './indirectObject';
 import type { ParserScope } from './ObjectParser';
 import { ObjectStream } from './ObjectStream';
 import { scanFile } from './scanFile';
+import { LazyStream } from '../streams/LazyStream';
+import { createRangeBody } from '../streams/StreamBody';
 
 const MAX_CACHED_TEXT_LENGTH = 24 * 1024 * 1024;
 

@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, type PDFObject } from 'pdf-lib/cjs';
 import { isUnencryptedEntry, type Decryptor, type ObjectId } from '../encryption';
 import { isString } from '../objects';
 import { createLiteralString, getStringBytes } from '../strings';

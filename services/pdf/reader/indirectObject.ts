@@ -1,11 +1,11 @@
-import { PDFDict, PDFNumber, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
 import type { ObjectId } from '../encryption';
 import { createCorruptFileError } from '../errors';
 import { MAX_OBJECT_LENGTH } from '../limits';
 import { getEntry, resolveObject } from '../objects';
-import type { ByteRange } from '../streams/StreamBody';
 import type { FileSource } from './FileSource';
 import { ObjectParser, type ParserScope } from './ObjectParser';
+import type { ByteRange } from '../streams/StreamBody';
 
 const INITIAL_WINDOW_LENGTH = 384;
 // The keyword after an object, with its line break, must be inside the window too.
@@ -24,7 +24,12 @@ export interface ParsedObject {
 }
 
 /** Parses the value at `offset`. Its length is unknown, so the window grows until the value fits. */
-export function parseObjectAt(source: FileSource, scope: ParserScope, offset: number, initialText = ''): ParsedObject {
+export function parseObjectAt(
+  source: FileSource,
+  scope: ParserScope,
+  offset: number,
+  initialText = '',
+): ParsedObject {
   let text = initialText || source.readText(offset, INITIAL_WINDOW_LENGTH);
   for (;;) {
     const isEndOfFile = offset + text.length >= source.length;
@@ -33,7 +38,8 @@ export function parseObjectAt(source: FileSource, scope: ParserScope, offset: nu
       const object = parser.parseObject();
       const endIndex = parser.index;
       const isStream = parser.readToken() === 'stream' && object instanceof PDFDict;
-      if (isEndOfFile && endIndex >= text.length) throw createCorruptFileError(`unterminated object at offset=${offset}`);
+      if (isEndOfFile && endIndex >= text.length)
+        throw createCorruptFileError(`unterminated object at offset=${offset}`);
       if (isEndOfFile || parser.index + WINDOW_MARGIN <= text.length) {
         if (!isStream) return { object, endOffset: offset + endIndex, isStream };
         const lineBreak = STREAM_START_PATTERN.exec(text.slice(parser.index))?.[0] ?? '';
@@ -57,14 +63,32 @@ export function parseIndirectObjectAt(
   const header = OBJECT_HEADER_PATTERN.exec(text);
   if (!header) return undefined;
   const headerLength = header[0].length;
-  const { object, endOffset, isStream } = parseObjectAt(source, scope, offset + headerLength, text.slice(headerLength));
-  return { object, endOffset, isStream, objectNumber: Number(header[1]), generationNumber: Number(header[2]) };
+  const { object, endOffset, isStream } = parseObjectAt(
+    source,
+    scope,
+    offset + headerLength,
+    text.slice(headerLength),
+  );
+  return {
+    object,
+    endOffset,
+    isStream,
+    objectNumber: Number(header[1]),
+    generationNumber: Number(header[2]),
+  };
 }
 
-function measureStream(source: FileSource, startOffset: number, declaredLength: PDFObject | undefined): number {
+function measureStream(
+  source: FileSource,
+  startOffset: number,
+  declaredLength: PDFObject | undefined,
+): number {
   const length = declaredLength instanceof PDFNumber ? declaredLength.asNumber() : -1;
   const isPlausible = Number.isInteger(length) && length >= 0;
-  if (isPlausible && STREAM_END_PATTERN.test(source.readText(startOffset + length, STREAM_END_SEARCH_LENGTH))) {
+  if (
+    isPlausible &&
+    STREAM_END_PATTERN.test(source.readText(startOffset + length, STREAM_END_SEARCH_LENGTH))
+  ) {
     return length;
   }
   const endOffset = source.findKeyword('endstream', startOffset);
@@ -89,7 +113,11 @@ export class StreamRange implements ByteRange {
   }
 
   get length(): number {
-    this.measuredLength ??= measureStream(this.source, this.startOffset, resolveObject(this.dict.context, this.lengthEntry));
+    this.measuredLength ??= measureStream(
+      this.source,
+      this.startOffset,
+      resolveObject(this.dict.context, this.lengthEntry),
+    );
     return this.measuredLength;
   }
 

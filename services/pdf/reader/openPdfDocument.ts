@@ -1,4 +1,4 @@
-import type { PDFDict } from 'pdf-lib';
+import type { PDFDict } from 'pdf-lib/cjs';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { createCorruptFileError, isCorruptFileError } from '../errors';
@@ -20,6 +20,8 @@ export interface PdfInput {
 
 export interface OpenPdfDocument extends PdfDocument {
   readonly file: PdfFile;
+  /** False when a wrong password was given for an encrypted file that opens without one. */
+  readonly isPasswordCorrect: boolean;
   readonly lastSection: CrossReference['lastSection'];
   /** Objects and streams that are not in memory cannot be read afterwards. */
   close(): void;
@@ -34,7 +36,13 @@ async function authenticate(job: PdfJob, file: PdfFile, trailer: PDFDict, passwo
   const firstId = resolveObject(file.context, getItems(trailer, 'ID')[0]);
   const fileId = isString(firstId) ? getStringBytes(firstId) : new Uint8Array(0);
   const { checkpoint, services } = job;
-  file.decryptor = await openDecryptor({ pdfCrypto: services.pdfCrypto, checkpoint, encryptDict, fileId, password });
+  file.decryptor = await openDecryptor({
+    pdfCrypto: services.pdfCrypto,
+    checkpoint,
+    encryptDict,
+    fileId,
+    password,
+  });
 }
 
 function getCatalog(trailer: PDFDict): PDFDict {
@@ -81,14 +89,20 @@ async function loadDamagedFile(job: PdfJob, file: PdfFile, password?: string): P
 }
 
 /** Reads only the cross-reference data and the catalog. Documents that share a `store` can be combined. */
-export async function openPdfDocument(job: PdfJob, input: PdfInput, store = new ObjectStore()): Promise<OpenPdfDocument> {
+export async function openPdfDocument(
+  job: PdfJob,
+  input: PdfInput,
+  store = new ObjectStore(),
+): Promise<OpenPdfDocument> {
   const reader = job.services.fileStore.openReader(input.path);
   try {
     const source = new FileSource(reader);
-    const loaded = await loadIntactFile(job, new PdfFile(source, store), input.password).catch((error: unknown) => {
-      if (!isCorruptFileError(error)) throw error;
-      return loadDamagedFile(job, new PdfFile(source, store), input.password);
-    });
+    const loaded = await loadIntactFile(job, new PdfFile(source, store), input.password).catch(
+      (error: unknown) => {
+        if (!isCorruptFileError(error)) throw error;
+        return loadDamagedFile(job, new PdfFile(source, store), input.password);
+      },
+    );
     const { decryptor } = loaded.file;
     return {
       ...loaded,
@@ -97,6 +111,7 @@ export async function openPdfDocument(job: PdfJob, input: PdfInput, store = new 
       version: source.version,
       isEncrypted: decryptor !== undefined,
       password: decryptor?.requiresPassword ? input.password : undefined,
+      isPasswordCorrect: decryptor?.isPasswordCorrect ?? true,
       close: () => reader.close(),
     };
   } catch (error) {

@@ -1,14 +1,19 @@
-import { PDFDict, PDFNumber } from 'pdf-lib';
+import { PDFDict, PDFNumber } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { createCorruptFileError } from '../errors';
 import { getItems, getName, getNumber } from '../objects';
-import { decodeStreamChunks } from '../streams/decodeStream';
-import { LazyStream } from '../streams/LazyStream';
-import { concatenateChunks, createRangeBody } from '../streams/StreamBody';
-import { assertObjectCount, inheritTrailerEntries, type CrossReference, type ObjectLocation } from './CrossReference';
+import {
+  assertObjectCount,
+  inheritTrailerEntries,
+  type CrossReference,
+  type ObjectLocation,
+} from './CrossReference';
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, parseObjectAt, StreamRange } from './indirectObject';
 import type { ParserScope } from './ObjectParser';
+import { decodeStreamChunks } from '../streams/decodeStream';
+import { LazyStream } from '../streams/LazyStream';
+import { concatenateChunks, createRangeBody } from '../streams/StreamBody';
 
 const TAIL_LENGTH = 1024;
 const TABLE_WINDOW_LENGTH = 16 * 1024;
@@ -31,9 +36,12 @@ function createFileLocation(offset: number, generationNumber: number): ObjectLoc
   return offset > 0 ? { kind: 'file', offset, generationNumber } : FREE_LOCATION;
 }
 
-async function readTable({ source, scope, checkpoint, addLocation }: SectionReader, startOffset: number): Promise<PDFDict> {
+async function readTable(
+  { source, scope, checkpoint, addLocation }: SectionReader,
+  startOffset: number,
+): Promise<PDFDict> {
   let objectNumber = 0;
-  for (let offset = startOffset; offset < source.length; ) {
+  for (let offset = startOffset; offset < source.length;) {
     await checkpoint.yieldIfDue();
     const text = source.readText(offset, TABLE_WINDOW_LENGTH + MAX_LINE_LENGTH);
     TABLE_LINE_PATTERN.lastIndex = 0;
@@ -58,7 +66,10 @@ function getIntegers(dict: PDFDict, key: string): number[] {
   return getItems(dict, key).map((item) => (item instanceof PDFNumber ? Math.trunc(item.asNumber()) : -1));
 }
 
-async function readStream({ source, scope, checkpoint, addLocation }: SectionReader, offset: number): Promise<PDFDict> {
+async function readStream(
+  { source, scope, checkpoint, addLocation }: SectionReader,
+  offset: number,
+): Promise<PDFDict> {
   const parsed = parseIndirectObjectAt(source, scope, offset);
   const dict = parsed?.object;
   if (!parsed?.isStream || !(dict instanceof PDFDict) || getName(dict, 'Type') !== 'XRef') {
@@ -109,27 +120,34 @@ function findLastSectionOffset(source: FileSource): number {
 }
 
 /** Reads the chain of cross-reference tables and streams, newest first. */
-export async function readCrossReference(source: FileSource, scope: ParserScope, checkpoint: Checkpoint): Promise<CrossReference> {
+export async function readCrossReference(
+  source: FileSource,
+  scope: ParserScope,
+  checkpoint: Checkpoint,
+): Promise<CrossReference> {
   const locations = new Map<number, ObjectLocation>();
   const trailer = scope.context.obj({});
   const visitedOffsets = new Set<number>();
-  let lastSection: CrossReference['lastSection'];
+  const lastOffset = findLastSectionOffset(source);
+  let isStream = false;
+  let size = 0;
 
   function createReader(replaceableLocation?: ObjectLocation): SectionReader {
     function addLocation(objectNumber: number, location: ObjectLocation): void {
       const newerLocation = locations.get(objectNumber);
       if (!newerLocation || newerLocation === replaceableLocation) locations.set(objectNumber, location);
+      if (objectNumber >= size) size = objectNumber + 1;
       assertObjectCount(locations.size);
     }
     return { source, scope, checkpoint, addLocation };
   }
 
-  let offset: number | undefined = findLastSectionOffset(source);
+  let offset: number | undefined = lastOffset;
   do {
     if (visitedOffsets.has(offset)) throw createCorruptFileError(`/Prev cycle at offset=${offset}`);
     visitedOffsets.add(offset);
     const keyword: string | undefined = /^\s*xref/.exec(source.readText(offset, MAX_LINE_LENGTH))?.[0];
-    lastSection ??= { offset, isStream: !keyword };
+    if (offset === lastOffset) isStream = !keyword;
     const sectionTrailer: PDFDict = keyword
       ? await readTable(createReader(), offset + keyword.length)
       : await readStream(createReader(), offset);
@@ -139,5 +157,6 @@ export async function readCrossReference(source: FileSource, scope: ParserScope,
     inheritTrailerEntries(trailer, sectionTrailer);
     offset = getNumber(sectionTrailer, 'Prev');
   } while (offset);
-  return { locations, trailer, lastSection };
+  size = Math.max(size, getNumber(trailer, 'Size') ?? 0);
+  return { locations, trailer, lastSection: { offset: lastOffset, isStream, size } };
 }

@@ -1,7 +1,12 @@
-import { PDFDict, type PDFRef } from 'pdf-lib';
+import { PDFDict, type PDFRef } from 'pdf-lib/cjs';
 import { createCorruptFileError } from '../errors';
 import { getEntry, getName, setEntry } from '../objects';
-import { assertObjectCount, inheritTrailerEntries, type CrossReference, type ObjectLocation } from './CrossReference';
+import {
+  assertObjectCount,
+  inheritTrailerEntries,
+  type CrossReference,
+  type ObjectLocation,
+} from './CrossReference';
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, parseObjectAt, StreamRange } from './indirectObject';
 import type { ParserScope } from './ObjectParser';
@@ -47,7 +52,7 @@ export function* scanFile(source: FileSource, scope: ParserScope): Generator<voi
     return endOffset + new StreamRange(source, object, endOffset).length;
   }
 
-  for (let offset = 0; offset < source.length; ) {
+  for (let offset = 0; offset < source.length;) {
     yield;
     const marker = MARKER_PATTERN.exec(source.readText(offset, WINDOW_LENGTH + MAX_MARKER_LENGTH));
     if (!marker || marker.index >= WINDOW_LENGTH + MAX_MARKER_LENGTH / 2) {

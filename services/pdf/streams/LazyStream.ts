@@ -1,4 +1,4 @@
-import { PDFStream, type PDFContext, type PDFDict } from 'pdf-lib';
+import { PDFStream, type PDFContext, type PDFDict } from 'pdf-lib/cjs';
 import { createBytesBody, readBodyBytes, type StreamBody } from './StreamBody';
 
 /** A stream whose bytes stay in their file until they are read. */

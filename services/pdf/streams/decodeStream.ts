@@ -1,5 +1,5 @@
 import { Inflate } from 'fflate';
-import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFStream } from 'pdf-lib';
+import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFStream } from 'pdf-lib/cjs';
 import { JobError } from '@/services/jobs/JobError';
 import { createCorruptFileError } from '../errors';
 import { MAX_DECODED_STREAM_LENGTH, MAX_FILTER_COUNT } from '../limits';
@@ -56,7 +56,11 @@ function* inflateChunks(chunks: Iterable<Uint8Array>): Generator<Uint8Array> {
   }
 }
 
-function* decodeWithPdfLib(chunks: Iterable<Uint8Array>, filterName: string, dict: PDFDict): Generator<Uint8Array> {
+function* decodeWithPdfLib(
+  chunks: Iterable<Uint8Array>,
+  filterName: string,
+  dict: PDFDict,
+): Generator<Uint8Array> {
   const decoder = decodePDFRawStream(PDFRawStream.of(dict, concatenateChunks(chunks)));
   for (;;) {
     const output = runDecoder(filterName, () => decoder.getBytes(OUTPUT_CHUNK_LENGTH));
@@ -69,7 +73,8 @@ function* limitLength(chunks: Iterable<Uint8Array>, maxLength: number): Generato
   let length = 0;
   for (const chunk of chunks) {
     length += chunk.length;
-    if (length > maxLength) throw new JobError('fileTooLarge', `decoded stream exceeds maxLength=${maxLength}`);
+    if (length > maxLength)
+      throw new JobError('fileTooLarge', `decoded stream exceeds maxLength=${maxLength}`);
     for (let offset = 0; offset < chunk.length; offset += OUTPUT_CHUNK_LENGTH) {
       yield chunk.subarray(offset, offset + OUTPUT_CHUNK_LENGTH);
     }
@@ -77,7 +82,10 @@ function* limitLength(chunks: Iterable<Uint8Array>, maxLength: number): Generato
 }
 
 /** Reverses the filters and predictors of `stream` up to its first image filter, such as DCTDecode. */
-export function decodeStreamChunks(stream: PDFStream, maxLength = MAX_DECODED_STREAM_LENGTH): Iterable<Uint8Array> {
+export function decodeStreamChunks(
+  stream: PDFStream,
+  maxLength = MAX_DECODED_STREAM_LENGTH,
+): Iterable<Uint8Array> {
   const { context } = stream.dict;
   const filterNames = getFilterNames(stream.dict);
   if (filterNames.length > MAX_FILTER_COUNT) {

@@ -1,4 +1,4 @@
-import type { PDFDict } from 'pdf-lib';
+import type { PDFDict } from 'pdf-lib/cjs';
 import { createCorruptFileError } from '../errors';
 import { MAX_DECODED_STREAM_LENGTH } from '../limits';
 import { getNumber } from '../objects';

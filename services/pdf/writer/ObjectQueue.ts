@@ -1,4 +1,4 @@
-import { PDFNull, PDFRef } from 'pdf-lib';
+import { PDFNull, PDFRef } from 'pdf-lib/cjs';
 import { MAX_REFERENCE_DEPTH } from '../limits';
 import type { ObjectStore } from '../ObjectStore';
 

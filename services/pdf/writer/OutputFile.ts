@@ -39,7 +39,8 @@ export class OutputFile {
       if (checkpoint.isDue()) await checkpoint.yieldIfDue();
     }
     const writtenLength = this.offset - startOffset;
-    if (writtenLength !== body.length) throw new Error(`writtenLength=${writtenLength}, expected ${body.length}`);
+    if (writtenLength !== body.length)
+      throw new Error(`writtenLength=${writtenLength}, expected ${body.length}`);
   }
 
   flush(): void {
@@ -67,7 +68,10 @@ export class OutputFile {
 }
 
 /** Opens `writer` for the duration of `write` and returns the size of the file. */
-export async function writeOutputFile(writer: FileWriter, write: (output: OutputFile) => Promise<void>): Promise<number> {
+export async function writeOutputFile(
+  writer: FileWriter,
+  write: (output: OutputFile) => Promise<void>,
+): Promise<number> {
   try {
     const output = new OutputFile(writer);
     await write(output);

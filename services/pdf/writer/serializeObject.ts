@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFRef, type PDFName, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFRef, type PDFName, type PDFObject } from 'pdf-lib/cjs';
 import { isUnencryptedEntry, type Encryptor } from '../encryption';
 import { isString } from '../objects';
 import { createHexString, getStringBytes } from '../strings';
@@ -15,7 +15,10 @@ export function serializeEntries(dict: PDFDict, serialization: Serialization, om
   for (const [key, value] of dict.entries()) {
     if (key === omittedKey) continue;
     const isUnencrypted = serialization.encryptor && isUnencryptedEntry(dict, key);
-    const valueText = serializeObject(value, isUnencrypted ? { formatRef: serialization.formatRef } : serialization);
+    const valueText = serializeObject(
+      value,
+      isUnencrypted ? { formatRef: serialization.formatRef } : serialization,
+    );
     if (valueText !== 'null') text += `${key.asString()} ${valueText}`;
   }
   return text;
@@ -26,7 +29,10 @@ export function serializeObject(object: PDFObject, serialization: Serialization)
   if (object instanceof PDFRef) return serialization.formatRef(object);
   if (object instanceof PDFDict) return `<<${serializeEntries(object, serialization)}>>`;
   if (object instanceof PDFArray) {
-    return `[${object.asArray().map((item) => serializeObject(item, serialization)).join(' ')}]`;
+    return `[${object
+      .asArray()
+      .map((item) => serializeObject(item, serialization))
+      .join(' ')}]`;
   }
   if (serialization.encryptor && isString(object)) {
     return createHexString(serialization.encryptor.encryptString(getStringBytes(object))).toString();

@@ -1,7 +1,7 @@
 import { Zlib } from 'fflate';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
-import { concatenateChunks } from '../streams/StreamBody';
 import type { OutputFile } from './OutputFile';
+import { concatenateChunks } from '../streams/StreamBody';
 
 const ROWS_PER_STEP = 1024;
 const FIELD_WIDTHS = [1, 5, 2];
@@ -16,7 +16,12 @@ export interface CrossReferenceRow {
   generationOrIndex: number;
 }
 
-export const FIRST_ROW: CrossReferenceRow = { objectNumber: 0, type: 0, offsetOrStreamNumber: 0, generationOrIndex: 65535 };
+export const FIRST_ROW: CrossReferenceRow = {
+  objectNumber: 0,
+  type: 0,
+  offsetOrStreamNumber: 0,
+  generationOrIndex: 65535,
+};
 
 export interface CrossReferenceSection {
   /** Ordered by object number. */
@@ -33,7 +38,10 @@ function groupSubsections(rows: CrossReferenceRow[]): { firstNumber: number; row
   let startIndex = 0;
   rows.forEach(({ objectNumber }, index) => {
     if (rows[index + 1]?.objectNumber === objectNumber + 1) return;
-    subsections.push({ firstNumber: objectNumber - (index - startIndex), rows: rows.slice(startIndex, index + 1) });
+    subsections.push({
+      firstNumber: objectNumber - (index - startIndex),
+      rows: rows.slice(startIndex, index + 1),
+    });
     startIndex = index + 1;
   });
   return subsections;
@@ -44,17 +52,28 @@ function formatTableRow({ type, offsetOrStreamNumber, generationOrIndex }: Cross
   return `${`${offsetOrStreamNumber}`.padStart(10, '0')} ${generation} ${type === 0 ? 'f' : 'n'} \n`;
 }
 
-export async function writeCrossReferenceTable(output: OutputFile, section: CrossReferenceSection, checkpoint: Checkpoint): Promise<void> {
+export async function writeCrossReferenceTable(
+  output: OutputFile,
+  section: CrossReferenceSection,
+  checkpoint: Checkpoint,
+): Promise<void> {
   const startOffset = output.offset;
   output.writeText('xref\n');
   for (const { firstNumber, rows } of groupSubsections(section.rows)) {
     output.writeText(`${firstNumber} ${rows.length}\n`);
     for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
-      output.writeText(rows.slice(index, index + ROWS_PER_STEP).map(formatTableRow).join(''));
+      output.writeText(
+        rows
+          .slice(index, index + ROWS_PER_STEP)
+          .map(formatTableRow)
+          .join(''),
+      );
       if (checkpoint.isDue()) await checkpoint.yieldIfDue();
     }
   }
-  output.writeText(`trailer\n<</Size ${section.size}${section.trailerEntries}>>\nstartxref\n${startOffset}\n%%EOF\n`);
+  output.writeText(
+    `trailer\n<</Size ${section.size}${section.trailerEntries}>>\nstartxref\n${startOffset}\n%%EOF\n`,
+  );
 }
 
 function encodeStreamRows(rows: CrossReferenceRow[]): Uint8Array {
@@ -69,18 +88,32 @@ function encodeStreamRows(rows: CrossReferenceRow[]): Uint8Array {
 }
 
 /** The stream itself takes the object number `section.size`. */
-export async function writeCrossReferenceStream(output: OutputFile, section: CrossReferenceSection, checkpoint: Checkpoint): Promise<void> {
+export async function writeCrossReferenceStream(
+  output: OutputFile,
+  section: CrossReferenceSection,
+  checkpoint: Checkpoint,
+): Promise<void> {
   const { size, trailerEntries } = section;
   const startOffset = output.offset;
-  const rows = section.rows.concat({ objectNumber: size, type: 1, offsetOrStreamNumber: startOffset, generationOrIndex: 0 });
+  const rows = section.rows.concat({
+    objectNumber: size,
+    type: 1,
+    offsetOrStreamNumber: startOffset,
+    generationOrIndex: 0,
+  });
   const chunks: Uint8Array[] = [];
   const deflate = new Zlib({ level: 1 }, (chunk) => chunks.push(chunk));
   for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
-    deflate.push(encodeStreamRows(rows.slice(index, index + ROWS_PER_STEP)), index + ROWS_PER_STEP >= rows.length);
+    deflate.push(
+      encodeStreamRows(rows.slice(index, index + ROWS_PER_STEP)),
+      index + ROWS_PER_STEP >= rows.length,
+    );
     await checkpoint.yieldIfDue();
   }
   const bytes = concatenateChunks(chunks);
-  const index = groupSubsections(rows).map((subsection) => `${subsection.firstNumber} ${subsection.rows.length}`);
+  const index = groupSubsections(rows).map(
+    (subsection) => `${subsection.firstNumber} ${subsection.rows.length}`,
+  );
   output.writeText(
     `${size} 0 obj\n<</Type/XRef/Size ${size + 1}/W[${FIELD_WIDTHS.join(' ')}]/Index[${index.join(' ')}]` +
       `${trailerEntries}/Filter/FlateDecode/Length ${bytes.length}>>\nstream\n`,

@@ -1,4 +1,4 @@
-import { PDFDict, PDFName, PDFNull, PDFRef, PDFStream, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFName, PDFNull, PDFRef, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { Encryptor } from '../encryption';
 import { getDict, getEntry, getItems, getNumber, isString, resolveObject, toName } from '../objects';
@@ -46,11 +46,18 @@ function formatFileId(job: PdfJob, pdf: PdfDocument): string {
 function formatTrailerRef(pdf: PdfDocument, key: string, queue: ObjectQueue): string {
   const entry = getEntry(pdf.trailer, key);
   const dict = getDict(pdf.trailer, key);
-  return dict ? `/${key} ${queue.formatRef(entry instanceof PDFRef ? entry : pdf.context.register(dict))}` : '';
+  return dict
+    ? `/${key} ${queue.formatRef(entry instanceof PDFRef ? entry : pdf.context.register(dict))}`
+    : '';
 }
 
 /** Writes the objects that are reachable from the trailer and returns the size of the file. */
-export async function writePdf(job: PdfJob, pdf: PdfDocument, outputPath: FilePath, options: WriteOptions = {}): Promise<number> {
+export async function writePdf(
+  job: PdfJob,
+  pdf: PdfDocument,
+  outputPath: FilePath,
+  options: WriteOptions = {},
+): Promise<number> {
   const { checkpoint, services } = job;
   const { useObjectStreams, isExcluded, reportProgress } = options;
   const password = getOutputPassword(pdf, options);
@@ -79,7 +86,8 @@ export async function writePdf(job: PdfJob, pdf: PdfDocument, outputPath: FilePa
   return writeOutputFile(services.fileStore.openWriter(outputPath), async (output) => {
     const writer = new ObjectWriter(output, queue, checkpoint, encryptor);
     output.writeText(formatHeader(pdf, options, encryptor));
-    let trailerEntries = formatTrailerRef(pdf, 'Root', queue) + formatTrailerRef(pdf, 'Info', queue) + formatFileId(job, pdf);
+    let trailerEntries =
+      formatTrailerRef(pdf, 'Root', queue) + formatTrailerRef(pdf, 'Info', queue) + formatFileId(job, pdf);
     if (encryptor) {
       const objectNumber = queue.allocateNumber();
       writer.writeObject(objectNumber, serializeObject(encryptor.encryptDict, plainSerialization));
