@@ -1,6 +1,18 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import type { FileStore } from '@/services/interfaces/FileStore';
-import type { ImageCodec, ImageFormat, ImageSize, ImageTransform } from '@/services/interfaces/ImageCodec';
+import {
+  IMAGE_CODEC_SCRATCH_DIRECTORY,
+  type ImageCodec,
+  type ImageFormat,
+  type ImageSize,
+  type ImageTransform,
+} from '@/services/interfaces/ImageCodec';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
 const SAVE_FORMATS: Record<ImageFormat, SaveFormat> = {
@@ -9,22 +21,38 @@ const SAVE_FORMATS: Record<ImageFormat, SaveFormat> = {
   webp: SaveFormat.WEBP,
 };
 
+// Android's bilinear filter reads four source pixels, so one reduction by more than half drops thin strokes.
+async function halveTowardSize(context: ImageManipulatorContext, size: ImageSize): Promise<void> {
+  const image = await context.renderAsync();
+  let { width, height } = image;
+  image.release();
+  while (width > 2 * size.widthPx || height > 2 * size.heightPx) {
+    if (width > 2 * size.widthPx) width = Math.ceil(width / 2);
+    if (height > 2 * size.heightPx) height = Math.ceil(height / 2);
+    context.resize({ width, height });
+  }
+}
+
+async function applyGeometry(
+  context: ImageManipulatorContext,
+  { cropBox, angleDegrees, size }: ImageTransform,
+): Promise<void> {
+  if (cropBox) {
+    context.crop({ originX: cropBox.x, originY: cropBox.y, width: cropBox.width, height: cropBox.height });
+  }
+  if (angleDegrees) context.rotate(angleDegrees);
+  if (size) {
+    if (Platform.OS === 'android') await halveTowardSize(context, size);
+    context.resize({ width: size.widthPx, height: size.heightPx });
+  }
+}
+
 export function createDeviceImageCodec(fileStore: FileStore): ImageCodec {
   async function runTransform(transform: ImageTransform): Promise<ImageSize> {
-    const { cropBox, angleDegrees, size } = transform;
     const context = ImageManipulator.manipulate(fileStore.getUri(transform.inputPath));
     let image: ImageRef | undefined;
     try {
-      if (cropBox) {
-        context.crop({
-          originX: cropBox.x,
-          originY: cropBox.y,
-          width: cropBox.width,
-          height: cropBox.height,
-        });
-      }
-      if (angleDegrees) context.rotate(angleDegrees);
-      if (size) context.resize({ width: size.widthPx, height: size.heightPx });
+      await applyGeometry(context, transform);
       image = await context.renderAsync();
       const result = await image.saveAsync({
         format: SAVE_FORMATS[transform.outputFormat],
@@ -35,6 +63,7 @@ export function createDeviceImageCodec(fileStore: FileStore): ImageCodec {
     } finally {
       image?.release();
       context.release();
+      fileStore.deletePath(IMAGE_CODEC_SCRATCH_DIRECTORY);
     }
   }
 

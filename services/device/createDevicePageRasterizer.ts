@@ -1,4 +1,5 @@
 import PdfPageImage from '@dariyd/react-native-pdf-page-image';
+import { File } from 'expo-file-system';
 import type { FileStore } from '@/services/interfaces/FileStore';
 import type { ImageSize } from '@/services/interfaces/ImageCodec';
 import {
@@ -50,7 +51,7 @@ export function createDevicePageRasterizer(fileStore: FileStore): PageRasterizer
     const { pageIndex, dpi, maxDimensionPx, outputFormat, outputPath } = request;
     const key = [pageIndex, dpi, maxDimensionPx, outputFormat].join(':');
     if (renderedKeys.has(key)) {
-      // The cached result names a file that importFile has moved. close() clears the cache; generate() reopens.
+      // The cached result names a file that is deleted. close() clears the cache; generate() reopens.
       await PdfPageImage.close(absolutePath);
       renderedKeys.clear();
     }
@@ -61,6 +62,8 @@ export function createDevicePageRasterizer(fileStore: FileStore): PageRasterizer
     });
     renderedKeys.add(key);
     await fileStore.importFile(image.uri, outputPath);
+    // The module keeps its copy until close(), so a killed process would leave pages of a decrypted PDF behind.
+    new File(image.uri).delete();
     return { widthPx: image.width, heightPx: image.height };
   }
 

@@ -1,6 +1,7 @@
+import type { FileFormat } from '@/services/files/fileFormats';
 import type { ImageFormat, ImageSize } from '@/services/interfaces/ImageCodec';
 
-export type InputImageFormat = ImageFormat | 'gif' | 'bmp' | 'tiff' | 'heic' | 'avif';
+export type InputImageFormat = Exclude<FileFormat, 'pdf'>;
 
 /** What a file's header declares. The size is the stored one, before `orientation`. */
 export interface ImageHeader extends ImageSize {

@@ -37,3 +37,7 @@ export function clipCropBox(cropBox: CropBox, { widthPx, heightPx }: ImageSize):
   const height = Math.min(Math.round(cropBox.height), heightPx - y);
   return width >= 1 && height >= 1 ? { x, y, width, height } : null;
 }
+
+export function getCropBoxSize({ width, height }: CropBox): ImageSize {
+  return { widthPx: width, heightPx: height };
+}

@@ -1,9 +1,9 @@
 import { MAX_IMAGE_PIXEL_COUNT } from '@/constants/limits';
+import { detectFileFormat } from '@/services/files/fileFormats';
 import type { FilePath, FileStore } from '@/services/interfaces/FileStore';
 import { createCheckpoint, type Checkpoint } from '@/services/jobs/createCheckpoint';
 import { JobError } from '@/services/jobs/JobError';
-import { createCorruptImageError, readLatin1, type ByteSource } from './formats/byteSource';
-import { detectImageFormat } from './formats/detectImageFormat';
+import { createCorruptImageError, readLatin1, withFileSource, type ByteSource } from './formats/byteSource';
 import { readBmpHeader, readGifHeader } from './formats/gifAndBmp';
 import { readHeifHeader } from './formats/heif';
 import { readJpegHeader, readJpegSegments } from './formats/jpeg';
@@ -39,11 +39,11 @@ async function assertComplete(
   if (format === 'png' && !tail.startsWith('IEND')) await readPngChunks(source, checkpoint);
 }
 
-async function inspectSource(source: ByteSource, checkpoint: Checkpoint): Promise<ImageInfo> {
-  if (source.sizeBytes === 0) throw createCorruptImageError('sizeBytes=0');
-  const format = detectImageFormat(source);
-  if (!format) throw new JobError('unsupportedFormat', 'The file signature matches no image format');
-
+async function inspectSource(
+  source: ByteSource,
+  format: InputImageFormat,
+  checkpoint: Checkpoint,
+): Promise<ImageInfo> {
   const { widthPx, heightPx, hasAlpha, orientation } = HEADER_READERS[format](source);
   if (!(widthPx > 0 && heightPx > 0))
     throw createCorruptImageError(`widthPx=${widthPx}, heightPx=${heightPx}`);
@@ -67,11 +67,12 @@ export async function inspectImage(
   path: FilePath,
   checkpoint: Checkpoint = createCheckpoint(),
 ): Promise<ImageInfo> {
-  if (fileStore.getFileSize(path) === null) throw new JobError('missingFile', `path=${path} does not exist`);
-  const reader = fileStore.openReader(path);
-  try {
-    return await inspectSource(reader, checkpoint);
-  } finally {
-    reader.close();
-  }
+  const sizeBytes = fileStore.getFileSize(path);
+  if (sizeBytes === null) throw new JobError('missingFile', `path=${path} does not exist`);
+  if (sizeBytes === 0) throw createCorruptImageError('sizeBytes=0');
+  const format = detectFileFormat(fileStore, path);
+  if (format === null || format === 'pdf')
+    throw new JobError('unsupportedFormat', `format=${format} is not an image format`);
+
+  return withFileSource(fileStore, path, (source) => inspectSource(source, format, checkpoint));
 }

@@ -1,5 +1,6 @@
 import type { ImageSize, ImageTransform } from '@/services/interfaces/ImageCodec';
 import type { ProcessingServices } from '@/services/interfaces/ProcessingServices';
+import { hasFreeSpace } from '@/services/jobs/freeSpace';
 import { JobError } from '@/services/jobs/JobError';
 import type { InputImageFormat } from './ImageInfo';
 
@@ -7,7 +8,6 @@ export type ImageServices = Pick<ProcessingServices, 'fileStore' | 'imageCodec'>
 
 /** Support for these depends on the system version, so a decoding failure does not prove damage. */
 const OPTIONAL_FORMATS: InputImageFormat[] = ['heic', 'avif', 'tiff', 'bmp'];
-const LOW_SPACE_BYTES = 16 * 1024 * 1024;
 
 /** Calls the codec and converts its failure, whose message differs by platform, to a `JobError`. */
 export async function runCodec(
@@ -20,8 +20,7 @@ export async function runCodec(
   } catch (error) {
     if (error instanceof JobError) throw error;
     const message = `transformImage failed for inputFormat=${inputFormat}: ${String(error)}`;
-    if ((fileStore.getFreeBytes() ?? Infinity) < LOW_SPACE_BYTES)
-      throw new JobError('notEnoughSpace', message);
+    if (!hasFreeSpace(fileStore, 0)) throw new JobError('notEnoughSpace', message);
     throw new JobError(OPTIONAL_FORMATS.includes(inputFormat) ? 'unsupportedFormat' : 'corruptFile', message);
   }
 }

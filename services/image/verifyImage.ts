@@ -1,5 +1,5 @@
+import { createTemporaryPath } from '@/services/files/temporaryFiles';
 import type { FilePath } from '@/services/interfaces/FileStore';
-import { createId } from '@/utils/createId';
 import { limitSize } from './imageGeometry';
 import type { ImageInfo } from './ImageInfo';
 import { inspectImage } from './inspectImage';
@@ -10,7 +10,7 @@ const PROBE_DIMENSION_PX = 16;
 /** Like `inspectImage`, and also rejects when this device cannot decode the file. Costs one full decode. */
 export async function verifyImage(services: ImageServices, path: FilePath): Promise<ImageInfo> {
   const info = await inspectImage(services, path);
-  const outputPath = `cache/imageProbes/${createId()}.jpg`;
+  const outputPath = createTemporaryPath('jpg');
   try {
     const size = limitSize(info, PROBE_DIMENSION_PX);
     await runCodec(

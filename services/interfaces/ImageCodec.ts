@@ -1,5 +1,8 @@
 import type { FilePath } from './FileStore';
 
+/** Where the native library writes a result before the adapter imports it. */
+export const IMAGE_CODEC_SCRATCH_DIRECTORY: FilePath = 'cache/ImageManipulator';
+
 export type ImageFormat = 'jpg' | 'png' | 'webp';
 
 export interface ImageSize {
@@ -22,7 +25,8 @@ export interface ImageTransform {
   /** From 0 to 1. PNG ignores it. */
   quality: number;
   cropBox?: CropBox;
-  angleDegrees?: 90 | 180 | 270;
+  /** 90, 180 or 270. */
+  angleDegrees?: number;
   size?: ImageSize;
 }
 

@@ -1,15 +1,16 @@
-import type { FileReader } from '@/services/interfaces/FileStore';
+import { strToU8 } from 'fflate';
+import type { FilePath, FileReader, FileStore } from '@/services/interfaces/FileStore';
 import { JobError } from '@/services/jobs/JobError';
 
 export type ByteSource = Pick<FileReader, 'sizeBytes' | 'readBytes'>;
 
-export interface ByteRange {
+export interface FileRange {
   offset: number;
   length: number;
 }
 
 /** Returns the bytes of `source` within `range`, with offsets relative to the range. */
-export function sliceSource(source: ByteSource, range: ByteRange): ByteSource {
+export function sliceSource(source: ByteSource, range: FileRange): ByteSource {
   return {
     sizeBytes: range.length,
     readBytes: (offset, length) =>
@@ -38,5 +39,19 @@ export function readLatin1(source: ByteSource, offset: number, length: number): 
 }
 
 export function encodeLatin1(text: string): Uint8Array {
-  return Uint8Array.from(text, (character) => character.charCodeAt(0));
+  return strToU8(text, true);
+}
+
+/** Opens the file for the duration of `readSource`. */
+export async function withFileSource<Result>(
+  fileStore: FileStore,
+  path: FilePath,
+  readSource: (source: ByteSource) => Result | Promise<Result>,
+): Promise<Result> {
+  const reader = fileStore.openReader(path);
+  try {
+    return await readSource(reader);
+  } finally {
+    reader.close();
+  }
 }

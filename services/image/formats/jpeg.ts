@@ -5,7 +5,7 @@ import {
   readLatin1,
   readView,
   sliceSource,
-  type ByteRange,
+  type FileRange,
   type ByteSource,
 } from './byteSource';
 import { EXIF_PREFIX, readExifOrientation } from './tiff';
@@ -18,10 +18,10 @@ export const JPEG_MARKERS = {
   exif: 0xe1,
   iccProfile: 0xe2,
   adobe: 0xee,
-  lastApplication: 0xef,
   comment: 0xfe,
 };
 export const SEGMENT_HEADER_LENGTH = 4;
+export const ICC_PROFILE_PREFIX = 'ICC_PROFILE\0';
 
 const MARKER_PREFIX = 0xff;
 const MARKER_LENGTH = 2;
@@ -32,7 +32,7 @@ const HEADER_SEARCH_LENGTH = 4096;
 const SCAN_SEARCH_LENGTH = 256 * 1024;
 
 /** The range includes the marker and, for a scan that `readJpegSegments` returns, its entropy-coded data. */
-export interface JpegSegment extends ByteRange {
+export interface JpegSegment extends FileRange {
   marker: number;
 }
 
@@ -71,7 +71,7 @@ function addSegment(segments: JpegSegment[], segment: JpegSegment): void {
 }
 
 /** Returns the segments up to the header of the first scan. */
-function readHeaderSegments(source: ByteSource): JpegSegment[] {
+export function readHeaderSegments(source: ByteSource): JpegSegment[] {
   const segments: JpegSegment[] = [];
   let offset = 0;
   while (segments.at(-1)?.marker !== JPEG_MARKERS.startOfScan) {
@@ -112,7 +112,7 @@ export async function readJpegSegments(source: ByteSource, checkpoint: Checkpoin
   return segments;
 }
 
-export function getSegmentPayload({ offset, length }: JpegSegment): ByteRange {
+export function getSegmentPayload({ offset, length }: JpegSegment): FileRange {
   return { offset: offset + SEGMENT_HEADER_LENGTH, length: Math.max(0, length - SEGMENT_HEADER_LENGTH) };
 }
 

@@ -6,7 +6,7 @@ import {
   readLatin1,
   readView,
   sliceSource,
-  type ByteRange,
+  type FileRange,
   type ByteSource,
 } from './byteSource';
 import { readExifOrientation } from './tiff';
@@ -20,9 +20,9 @@ export const PNG_CHUNK_OVERHEAD = 12;
 const MAX_HEADER_CHUNK_COUNT = 10_000;
 
 /** The range covers the whole chunk, `data` only its content. */
-export interface PngChunk extends ByteRange {
+export interface PngChunk extends FileRange {
   type: string;
-  data: ByteRange;
+  data: FileRange;
 }
 
 export interface PngHeader extends ImageHeader {

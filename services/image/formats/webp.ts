@@ -5,7 +5,7 @@ import {
   readLatin1,
   readView,
   sliceSource,
-  type ByteRange,
+  type FileRange,
   type ByteSource,
 } from './byteSource';
 import { readExifOrientation } from './tiff';
@@ -18,9 +18,9 @@ const MAX_CHUNK_COUNT = 20_000;
 const DIMENSION_MASK = 0x3fff;
 
 /** The range covers the whole chunk with its padding byte, `data` only its content. */
-export interface WebpChunk extends ByteRange {
+export interface WebpChunk extends FileRange {
   type: string;
-  data: ByteRange;
+  data: FileRange;
 }
 
 export function readWebpChunks(source: ByteSource): WebpChunk[] {
