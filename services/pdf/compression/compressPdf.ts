@@ -1,0 +1,74 @@
+import { JobError } from '@/services/jobs/JobError';
+import type { CompressPdfOptions } from '@/services/tools/optionSchemas';
+import type { ToolContext, ToolOutput } from '@/services/tools/ToolDefinition';
+import { getPages } from '../pageTree';
+import { createCompressor, type CompressedFile, type Compressor } from './createCompressor';
+import { LEVEL_SETTINGS, SIZE_LIMIT_SETTINGS } from './imageSettings';
+import { withPdfDocument } from '../reader/openPdfDocument';
+
+// The smaller of the two meanings of KB, so that the output passes a limit in either.
+const BYTES_PER_KB = 1000;
+
+/** Bisects the settings for the best quality that fits. When none fits, returns the smallest file. */
+async function searchSettings(
+  tool: ToolContext<unknown>,
+  compressor: Compressor,
+  maxSizeBytes: number,
+): Promise<CompressedFile> {
+  const candidates = compressor.hasPhotographs ? SIZE_LIMIT_SETTINGS : [null];
+  const maxAttemptCount = Math.ceil(Math.log2(candidates.length + 1));
+
+  async function searchRange(
+    firstIndex: number,
+    lastIndex: number,
+    attemptIndex: number,
+  ): Promise<CompressedFile> {
+    const index = Math.floor((firstIndex + lastIndex) / 2);
+    const file = await compressor.writeFile(candidates[index] ?? null, (fraction) =>
+      tool.reportProgress((attemptIndex + fraction) / maxAttemptCount),
+    );
+    const isWithinLimit = file.sizeBytes <= maxSizeBytes;
+    if (index === (isWithinLimit ? firstIndex : lastIndex)) return file;
+    if (!isWithinLimit) {
+      tool.services.fileStore.deletePath(file.output.path);
+      return searchRange(index + 1, lastIndex, attemptIndex + 1);
+    }
+    const betterFile = await searchRange(firstIndex, index - 1, attemptIndex + 1);
+    return betterFile.sizeBytes <= maxSizeBytes ? betterFile : file;
+  }
+
+  return searchRange(0, candidates.length - 1, 0);
+}
+
+/** The output is never larger than the input: when nothing is gained, it is a copy. */
+export function compressPdf(tool: ToolContext<CompressPdfOptions>): Promise<ToolOutput[]> {
+  const { fileStore } = tool.services;
+  const { compressionLevel, maxSizeKb } = tool.options;
+  const [input] = tool.inputs;
+  const inputSizeBytes = fileStore.getFileSize(input.path) ?? 0;
+
+  return withPdfDocument(tool, input, async (pdf) => {
+    const pages = await getPages(pdf, tool.checkpoint);
+
+    async function copyInput(): Promise<ToolOutput> {
+      const path = tool.createTemporaryPath('pdf');
+      await fileStore.copyFile(input.path, path);
+      const isEncrypted = pdf.password !== undefined;
+      return { path, format: 'pdf', pageCount: pages.length, isEncrypted, notice: 'alreadySmall' };
+    }
+
+    if (maxSizeKb === undefined) {
+      const compressor = await createCompressor(tool, pdf, pages);
+      const file = await compressor.writeFile(LEVEL_SETTINGS[compressionLevel], tool.reportProgress);
+      return [file.sizeBytes < inputSizeBytes ? file.output : await copyInput()];
+    }
+
+    const maxSizeBytes = Math.floor(maxSizeKb * BYTES_PER_KB);
+    if (inputSizeBytes <= maxSizeBytes) return [await copyInput()];
+    const file = await searchSettings(tool, await createCompressor(tool, pdf, pages), maxSizeBytes);
+    if (file.sizeBytes <= maxSizeBytes) return [file.output];
+    const smallestSizeBytes = Math.min(file.sizeBytes, inputSizeBytes);
+    const message = `smallestSizeBytes=${smallestSizeBytes} exceeds maxSizeBytes=${maxSizeBytes}`;
+    throw new JobError('targetSizeUnreachable', message, { smallestSizeBytes });
+  });
+}
