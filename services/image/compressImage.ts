@@ -10,7 +10,9 @@ import { MAX_PADDING_EXCESS_BYTES, padImage } from './padImage';
 import { copyWithoutMetadata } from './removeMetadata';
 import { getSizeRange } from './sizeRange';
 
-const QUALITIES: Record<CompressionLevel, number> = { low: 0.8, medium: 0.6, high: 0.4 };
+const QUALITIES: Record<CompressionLevel, number> = { low: 0.75, medium: 0.55, high: 0.35 };
+/** A smaller saving is not worth a second generation of loss, or hiding that JPG would suit a PNG better. */
+const MIN_SAVING_RATIO = 0.05;
 
 type CompressContext = ToolContext<CompressImageOptions>;
 
@@ -32,7 +34,7 @@ async function compressByLevel(
   { source, format, copy }: Compression,
 ): Promise<ToolOutput> {
   const image = await encodeImage(context, source, format, QUALITIES[context.options.compressionLevel]);
-  if (copy && image.sizeBytes >= copy.sizeBytes) {
+  if (copy && image.sizeBytes > (1 - MIN_SAVING_RATIO) * copy.sizeBytes) {
     const isPngToPng = copy.format === 'png' && format === 'png';
     return { ...getToolOutput(copy), notice: isPngToPng ? 'pngNotSmaller' : 'alreadySmall' };
   }

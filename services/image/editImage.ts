@@ -68,9 +68,7 @@ export async function convertImage(context: ToolContext<ConvertImageOptions>): P
   return [getToolOutput(await encodeImage(context, source, context.options.outputFormat))];
 }
 
-type FitOptions = FitImageOptions & { cropBox?: CropBox };
-
-function getFitEdit(info: ImageInfo, { widthPx, heightPx, cropBox }: FitOptions): ImageEdit {
+function getFitEdit(info: ImageInfo, { widthPx, heightPx, cropBox }: FitImageOptions): ImageEdit {
   const region = getClippedCropBox(
     cropBox ?? { x: 0, y: 0, width: info.widthPx, height: info.heightPx },
     info,
@@ -82,7 +80,7 @@ function getFitEdit(info: ImageInfo, { widthPx, heightPx, cropBox }: FitOptions)
   return { cropBox: { ...box, x: region.x + box.x, y: region.y + box.y }, size };
 }
 
-export async function fitImage(context: ToolContext<FitOptions>): Promise<ToolOutput[]> {
+export async function fitImage(context: ToolContext<FitImageOptions>): Promise<ToolOutput[]> {
   const { options, reportProgress } = context;
   const inputSource = await openImageSource(context, context.inputs[0].path);
   const source = { ...inputSource, edit: getFitEdit(inputSource.info, options) };

@@ -16,7 +16,7 @@ import type { SizeRange } from './sizeRange';
 const LOWEST_QUALITY = 0.02;
 /** Below this quality, fewer pixels look better than stronger compression. */
 const DOWNSCALE_QUALITY = 0.5;
-const MIN_LONG_EDGE_PX = 160;
+const MIN_LONG_EDGE_PX = 96;
 /** File size falls more slowly than pixel count, so each estimate aims below the limit. */
 const SCALE_MARGIN = 0.93;
 const BISECTION_STEP_COUNT = 5;

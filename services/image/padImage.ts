@@ -1,7 +1,12 @@
 import type { ImageFormat } from '@/services/interfaces/ImageCodec';
 import { getPartsLength, writeParts, type FilePart } from './fileParts';
 import { encodeLatin1, withFileSource, type ByteSource } from './formats/byteSource';
-import { createJpegSegment, JPEG_MARKERS, readHeaderSegments, SEGMENT_HEADER_LENGTH } from './formats/jpeg';
+import {
+  createJpegSegment,
+  JPEG_MARKERS,
+  readJpegHeaderSegments,
+  SEGMENT_HEADER_LENGTH,
+} from './formats/jpeg';
 import { createPngChunk, PNG_CHUNK_OVERHEAD } from './formats/png';
 import {
   createExtendedHeaderChunk,
@@ -38,7 +43,7 @@ function insertParts(source: ByteSource, offset: number, parts: FilePart[]): Fil
 
 function padJpeg(source: ByteSource, paddingLength: number): FilePart[] {
   // JFIF and EXIF segments must stay first, so the comments go before the first table or frame header.
-  const firstTable = readHeaderSegments(source).find(
+  const firstTable = readJpegHeaderSegments(source).find(
     ({ marker }) => marker < JPEG_MARKERS.jfif && marker !== JPEG_MARKERS.startOfImage,
   );
   const comments = createBlocks(paddingLength, (blockLength) =>

@@ -1,15 +1,19 @@
-import { MAX_BATCH_FILE_COUNT } from '@/constants/limits';
+import { MAX_BATCH_FILE_COUNT, MAX_IMAGES_PER_PDF } from '@/constants/limits';
 import {
   compressImageSchema,
   convertImageSchema,
   cropImageSchema,
   fitImageSchema,
+  imagesToPdfSchema,
+  pdfToImagesSchema,
   resizeImageSchema,
   rotationSchema,
   type CompressImageOptions,
   type ConvertImageOptions,
   type CropImageOptions,
   type FitImageOptions,
+  type ImagesToPdfOptions,
+  type PdfToImagesOptions,
   type ResizeImageOptions,
   type RotationOptions,
 } from './optionSchemas';
@@ -72,7 +76,35 @@ const fitImage: ToolDefinition<FitImageOptions> = {
   runTool: async (context) => (await import('@/services/image/editImage')).fitImage(context),
 };
 
+const convertPdfToImages: ToolDefinition<PdfToImagesOptions> = {
+  id: 'convertPdfToImages',
+  category: 'optimize',
+  icon: 'file-image-outline',
+  inputKind: 'pdf',
+  inputMode: 'separate',
+  minInputCount: 1,
+  maxInputCount: MAX_BATCH_FILE_COUNT,
+  optionsSchema: pdfToImagesSchema,
+  runTool: async (context) =>
+    (await import('@/services/image/convertPdfToImages')).convertPdfToImages(context),
+};
+
+const convertImagesToPdf: ToolDefinition<ImagesToPdfOptions> = {
+  id: 'convertImagesToPdf',
+  category: 'optimize',
+  icon: 'image-multiple-outline',
+  inputKind: 'image',
+  inputMode: 'combined',
+  minInputCount: 1,
+  maxInputCount: MAX_IMAGES_PER_PDF,
+  optionsSchema: imagesToPdfSchema,
+  runTool: async (context) =>
+    (await import('@/services/image/convertImagesToPdf')).convertImagesToPdf(context),
+};
+
 export const imageTools: ToolDefinition[] = [
+  convertPdfToImages,
+  convertImagesToPdf,
   compressImage,
   resizeImage,
   cropImage,

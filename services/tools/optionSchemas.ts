@@ -106,20 +106,21 @@ export const resizeImageSchema = object({ widthPx: dimensionPx, heightPx: dimens
   ({ widthPx, heightPx }) => widthPx !== undefined || heightPx !== undefined,
 );
 
-export const cropImageSchema = object({
-  /** In pixels of the image as displayed, after its EXIF orientation. */
-  cropBox: object({
-    x: number().min(0).required(),
-    y: number().min(0).required(),
-    width: number().min(1).required(),
-    height: number().min(1).required(),
-  }).required(),
+/** In pixels of the image as displayed, after its EXIF orientation. */
+const cropBox = object({
+  x: number().min(0).required(),
+  y: number().min(0).required(),
+  width: number().min(1).required(),
+  height: number().min(1).required(),
 });
+
+export const cropImageSchema = object({ cropBox: cropBox.required() });
 
 export const convertImageSchema = object({ outputFormat: imageFormat.default('jpg') });
 
-/** With both dimensions, the image is cropped to their aspect ratio, never stretched. */
+/** With both dimensions, the image or its `cropBox` is cropped to their aspect ratio, never stretched. */
 export const fitImageSchema = object({
+  cropBox: cropBox.optional().default(undefined),
   widthPx: dimensionPx,
   heightPx: dimensionPx,
   ...sizeRangeFields,

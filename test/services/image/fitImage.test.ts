@@ -43,6 +43,16 @@ describe('fitImage', () => {
     expect(await readQuadrantColors(bytes)).toBe('red green blue yellow');
   });
 
+  it('crops within the given cropBox', async () => {
+    const cropBox = { x: 60, y: 40, width: 60, height: 40 };
+    const { bytes } = await getOutput('fitImage', createQuadrantImage().png(), {
+      widthPx: 50,
+      heightPx: 50,
+      cropBox,
+    });
+    expect(await readQuadrantColors(bytes)).toBe('yellow yellow yellow yellow');
+  });
+
   it('pads a plain signature to exactly the minimum', async () => {
     expect((await getOutput('fitImage', createQuadrantImage().png(), SIGNATURE_OPTIONS)).sizeBytes).toBe(
       10_240,
