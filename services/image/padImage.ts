@@ -4,7 +4,7 @@ import { encodeLatin1, withFileSource, type ByteSource } from './formats/byteSou
 import {
   createJpegSegment,
   JPEG_MARKERS,
-  readJpegHeaderSegments,
+  readHeaderSegments,
   SEGMENT_HEADER_LENGTH,
 } from './formats/jpeg';
 import { createPngChunk, PNG_CHUNK_OVERHEAD } from './formats/png';
@@ -43,7 +43,7 @@ function insertParts(source: ByteSource, offset: number, parts: FilePart[]): Fil
 
 function padJpeg(source: ByteSource, paddingLength: number): FilePart[] {
   // JFIF and EXIF segments must stay first, so the comments go before the first table or frame header.
-  const firstTable = readJpegHeaderSegments(source).find(
+  const firstTable = readHeaderSegments(source).find(
     ({ marker }) => marker < JPEG_MARKERS.jfif && marker !== JPEG_MARKERS.startOfImage,
   );
   const comments = createBlocks(paddingLength, (blockLength) =>

@@ -71,7 +71,7 @@ function addSegment(segments: JpegSegment[], segment: JpegSegment): void {
 }
 
 /** Returns the segments up to the header of the first scan. */
-export function readJpegHeaderSegments(source: ByteSource): JpegSegment[] {
+export function readHeaderSegments(source: ByteSource): JpegSegment[] {
   const segments: JpegSegment[] = [];
   let offset = 0;
   while (segments.at(-1)?.marker !== JPEG_MARKERS.startOfScan) {
@@ -101,7 +101,7 @@ async function findMarkerOffset(
 
 /** Returns every segment up to the end-of-image marker. Data appended after it is not part of the image. */
 export async function readJpegSegments(source: ByteSource, checkpoint: Checkpoint): Promise<JpegSegment[]> {
-  const segments = readJpegHeaderSegments(source);
+  const segments = readHeaderSegments(source);
   let segment = segments.at(-1);
   while (segment && segment.marker !== JPEG_MARKERS.endOfImage) {
     const nextOffset = await findMarkerOffset(source, segment.offset + segment.length, checkpoint);
@@ -129,7 +129,7 @@ export function createJpegSegment(marker: number, payload: Uint8Array): Uint8Arr
 }
 
 export function readJpegHeader(source: ByteSource): JpegHeader {
-  const segments = readJpegHeaderSegments(source);
+  const segments = readHeaderSegments(source);
   const frame = segments.find(({ marker }) => marker <= 0xcf && !NON_FRAME_MARKERS.includes(marker));
   if (!frame) throw createCorruptImageError('JPEG has no frame header');
   const exif = segments.find(
