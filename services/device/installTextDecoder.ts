@@ -1,9 +1,6 @@
 // Expo installs a TextDecoder that accepts only UTF-8, and fontkit and fast-png construct others on import.
 // Importing `expo` here makes its installation run before the replacement.
 import 'expo';
-import '@kayahr/text-encoding/encodings/macintosh';
-import '@kayahr/text-encoding/encodings/utf-16be';
-import '@kayahr/text-encoding/encodings/windows-1252';
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+import { LegacyTextDecoder } from './LegacyTextDecoder';
 
-Object.assign(globalThis, { TextDecoder });
+Object.assign(globalThis, { TextDecoder: LegacyTextDecoder });
