@@ -1,0 +1,64 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { loadAsync } from 'expo-font';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { showToast } from '@/components/Toast';
+import { FONT_ASSETS } from '@/constants/fonts';
+import { selectLanguage } from '@/locales/translate';
+import type { Services } from '@/services/interfaces/Services';
+import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { AppearanceProvider } from './AppearanceProvider';
+import { FailureScreen } from './FailureScreen';
+import { openRuntime } from './launchApp';
+import { RunningApp } from './RunningApp';
+
+interface AppProps {
+  services: Services;
+  /** Called at each launch, when every feature has started. */
+  onLaunch?(runtime: AppRuntime): void;
+}
+
+export function App(props: AppProps): ReactNode {
+  const [launchCount, setLaunchCount] = useState(0);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Launch key={launchCount} {...props} restartApp={() => setLaunchCount((count) => count + 1)} />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Launch({ services, onLaunch, restartApp }: AppProps & { restartApp(): void }): ReactNode {
+  const [result, setResult] = useState<{ runtime: AppRuntime } | { error: unknown }>();
+  const launchApp = useEffectEvent(() => {
+    const showError = (message: string): void => showToast({ message, tone: 'danger' });
+    const fonts = loadAsync({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
+    return Promise.all([openRuntime(services, { restartApp, showError }), fonts]);
+  });
+  useEffect(() => {
+    launchApp().then(
+      ([runtime]) => setResult({ runtime }),
+      (error: unknown) => setResult({ error }),
+    );
+  }, []);
+
+  // The splash screen is still showing.
+  if (!result) return null;
+  if ('runtime' in result) return <RunningApp runtime={result.runtime} onLaunch={onLaunch} />;
+  const language = selectLanguage(services.deviceLocale.getLanguageCodes());
+  return (
+    <AppearanceProvider language={language} theme="system" deviceLocale={services.deviceLocale}>
+      <FailureScreen error={result.error} onRestart={restartApp} />
+    </AppearanceProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

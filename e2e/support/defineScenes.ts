@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { mkdirSync } from 'node:fs';
+import sharp from 'sharp';
+import { auditScreen } from './auditScreen';
+import { expect, test } from './fixtures';
+import type { PreviewApp } from './PreviewApp';
+
+const LARGE = { width: 430, height: 932 };
+const SMALL = { width: 360, height: 640 };
+const SHEET_SIZE = { width: 1630, height: 1310 };
+const SETTLE_DELAY_MS = 350;
+
+const VARIANTS = [
+  { language: 'en', theme: 'light', viewport: LARGE, textScale: 1, left: 10, top: 10 },
+  { language: 'hi', theme: 'dark', viewport: LARGE, textScale: 1, left: 450, top: 10 },
+  { language: 'hi', theme: 'light', viewport: SMALL, textScale: 1, left: 890, top: 10 },
+  { language: 'hi', theme: 'light', viewport: SMALL, textScale: 1.3, left: 890, top: 660 },
+  { language: 'en', theme: 'dark', viewport: SMALL, textScale: 1, left: 1260, top: 10 },
+  { language: 'en', theme: 'dark', viewport: SMALL, textScale: 1.3, left: 1260, top: 660 },
+] as const;
+
+/** The browser has no system text size, so text is zoomed in its place. Icons do not scale on a phone either. */
+async function scaleText(page: Page, textScale: number) {
+  await page.evaluate((textScale) => {
+    document.getElementById('textScale')?.remove();
+    const scaledFonts = new Set<string>();
+    for (const { style } of document.querySelectorAll<HTMLElement>('[style*=Inter_], [style*=NotoSans]')) {
+      scaledFonts.add(`font-size: ${style.fontSize}`).add(`line-height: ${style.lineHeight}`);
+    }
+    const rules = [...scaledFonts].map((declaration) => {
+      const scaled = declaration.replace(/[\d.]+/, (size) => String(Number(size) * textScale));
+      return `:is([style*=Inter_], [style*=NotoSans])[style*="${declaration};"] { ${scaled} !important }`;
+    });
+    document.head.insertAdjacentHTML('beforeend', `<style id="textScale">${rules.join('')}</style>`);
+  }, textScale);
+}
+
+async function captureVariants(app: PreviewApp) {
+  const layers = [];
+  for (const { language, theme, viewport, textScale, left, top } of VARIANTS) {
+    await app.page.setViewportSize(viewport);
+    await app.updateSettings({ language, theme });
+    await scaleText(app.page, textScale);
+    await app.page.waitForTimeout(SETTLE_DELAY_MS);
+    layers.push({ input: await app.page.screenshot(), left, top });
+  }
+  return layers;
+}
+
+/**
+ * Each scene brings the English app into one state. It is then audited, and captured in both languages, both
+ * themes, two sizes and with text at 130%, as one picture in screenshots/.
+ */
+export function defineScenes(scenes: Record<string, (app: PreviewApp) => Promise<void>>) {
+  for (const [name, setUpScene] of Object.entries(scenes)) {
+    test(name, async ({ app }) => {
+      await setUpScene(app);
+      await app.page.waitForTimeout(SETTLE_DELAY_MS);
+      const violations = await auditScreen(app.page);
+      mkdirSync('screenshots', { recursive: true });
+      await sharp({ create: { ...SHEET_SIZE, channels: 3, background: '#CBD5E1' } })
+        .composite(await captureVariants(app))
+        .toFile(`screenshots/${name}.png`);
+      expect(violations).toEqual([]);
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { imageTools as english } from '../en/imageTools';
+
+export const imageTools: typeof english = {};

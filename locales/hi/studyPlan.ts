@@ -1,0 +1,3 @@
+import type { studyPlan as english } from '../en/studyPlan';
+
+export const studyPlan: typeof english = {};

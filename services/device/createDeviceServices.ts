@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '@/services/interfaces/Services';
+import { createDeviceFilePicker } from './createDeviceFilePicker';
+import { createDeviceFileSharer } from './createDeviceFileSharer';
+import { createDeviceFileStore } from './createDeviceFileStore';
+import { createDeviceFontLoader } from './createDeviceFontLoader';
+import { createDeviceImageCodec } from './createDeviceImageCodec';
+import { createDevicePageRasterizer } from './createDevicePageRasterizer';
+import { createDevicePdfCrypto } from './createDevicePdfCrypto';
+import { deviceAppLifecycle } from './deviceAppLifecycle';
+import { deviceClock } from './deviceClock';
+import { deviceDateTimePicker } from './deviceDateTimePicker';
+import { deviceLocale } from './deviceLocale';
+
+export function createDeviceServices(): Services {
+  const fileStore = createDeviceFileStore();
+  return {
+    keyValueStore: AsyncStorage,
+    fileStore,
+    filePicker: createDeviceFilePicker(),
+    fileSharer: createDeviceFileSharer(fileStore),
+    pdfCrypto: createDevicePdfCrypto(),
+    imageCodec: createDeviceImageCodec(fileStore),
+    pageRasterizer: createDevicePageRasterizer(fileStore),
+    fontLoader: createDeviceFontLoader(),
+    clock: deviceClock,
+    appLifecycle: deviceAppLifecycle,
+    deviceLocale,
+    dateTimePicker: deviceDateTimePicker,
+  };
+}

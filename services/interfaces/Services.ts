@@ -1,0 +1,19 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { DateTimePicker } from './DateTimePicker';
+import type { DeviceLocale } from './DeviceLocale';
+import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
+import type { KeyValueStore } from './KeyValueStore';
+import type { ProcessingServices } from './ProcessingServices';
+
+/** Every device capability. An entry point builds one and hands it to `App`. */
+export interface Services extends ProcessingServices {
+  keyValueStore: KeyValueStore;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  clock: Clock;
+  appLifecycle: AppLifecycle;
+  deviceLocale: DeviceLocale;
+  dateTimePicker: DateTimePicker;
+}
