@@ -25,7 +25,7 @@ const commonConfig = {
 };
 
 // Jest cannot evaluate import() without VM modules, so it is compiled to require().
-const babelPlugins = ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'];
+const DYNAMIC_IMPORT_PLUGIN = '@babel/plugin-transform-dynamic-import';
 
 function createPhoneProject(platform, testMatch) {
   const caller = { name: 'metro', bundler: 'metro', platform };
@@ -34,7 +34,7 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, plugins: babelPlugins }] },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, plugins: [DYNAMIC_IMPORT_PLUGIN] }] },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
@@ -59,7 +59,11 @@ module.exports = {
       transform: {
         '\\.[jt]sx?$': [
           'babel-jest',
-          { configFile: false, presets: ['@babel/preset-typescript'], plugins: babelPlugins },
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: [DYNAMIC_IMPORT_PLUGIN, '@babel/plugin-transform-modules-commonjs'],
+          },
         ],
       },
     },

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { TabActions } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -57,7 +58,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               role="tab"
               label={label}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate({ name, params: undefined, merge: true })}
+              onPress={() => navigation.dispatch(TabActions.jumpTo(name, state.routes[index]?.params))}
               style={[styles.tab, isSelected ? styles.selectedTab : styles.unselectedTab]}
             >
               <Icon name={icon} color={isSelected ? 'onAccent' : 'text'} />
