@@ -40,6 +40,12 @@ export function resolveDict(context: PDFContext, object: PDFObject | undefined):
   return value instanceof PDFDict ? value : undefined;
 }
 
+/** Returns a dictionary itself, or the dictionary of a stream. */
+export function getOwnDict(object: PDFObject | undefined): PDFDict | undefined {
+  if (object instanceof PDFDict) return object;
+  return object instanceof PDFStream ? object.dict : undefined;
+}
+
 export function isString(object: PDFObject | undefined): object is PDFString | PDFHexString {
   return object instanceof PDFString || object instanceof PDFHexString;
 }
@@ -111,4 +117,16 @@ export function visitDirectObjects(object: PDFObject, visit: (object: PDFObject)
   } else if (container instanceof PDFArray) {
     for (const item of container.asArray()) visitDirectObjects(item, visit);
   }
+}
+
+/** Copies the entries of `source` that `target` lacks. */
+export function addMissingEntries(target: PDFDict, source: PDFDict | undefined): void {
+  for (const [key, value] of source?.entries() ?? []) {
+    if (!target.has(key)) target.set(key, value);
+  }
+}
+
+/** Returns undefined for an empty list, which leaves the entry out. */
+export function createArrayIfAny(context: PDFContext, items: PDFObject[]): PDFArray | undefined {
+  return items.length > 0 ? context.obj(items) : undefined;
 }

@@ -1,6 +1,6 @@
 import { PDFNumber, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
-import { getEntry, getItems, isString, resolveDict, resolveObject } from './objects';
+import { getEntry, getItems, getOwnDict, isString, resolveObject } from './objects';
 import { createLiteralString, encodeLatin1, getByteString } from './strings';
 
 const MAX_LEAF_ENTRY_COUNT = 256;
@@ -24,7 +24,7 @@ export async function listTreeNodes(
   const pendingNodes: { entry: PDFObject; parent?: TreeNode }[] = roots.map((entry) => ({ entry })).reverse();
   for (let pending = pendingNodes.pop(); pending; pending = pendingNodes.pop()) {
     if (checkpoint.isDue()) await checkpoint.yieldIfDue();
-    const dict = resolveDict(context, pending.entry);
+    const dict = getOwnDict(resolveObject(context, pending.entry));
     if (!dict || visitedDicts.has(dict)) continue;
     visitedDicts.add(dict);
     const node = { entry: pending.entry, dict, parent: pending.parent };

@@ -1,26 +1,34 @@
+import { JobError } from '@/services/jobs/JobError';
 import type { NoOptions } from '@/services/tools/optionSchemas';
-import type { ToolContext, ToolOutput } from '@/services/tools/ToolDefinition';
+import type { ToolContext, ToolInput, ToolOutput } from '@/services/tools/ToolDefinition';
 import { ObjectStore } from '../ObjectStore';
-import { getPages, setPages } from '../pageTree';
-import { createPdfDocument } from '../PdfDocument';
+import { getPages } from '../pageTree';
+import type { PageSelection } from './Assembly';
+import { savePages } from './savePages';
 import { openPdfDocument, type OpenPdfDocument } from '../reader/openPdfDocument';
-import { savePdfOutput } from '../savePdfOutput';
 
 export async function mergePdf(toolContext: ToolContext<NoOptions>): Promise<ToolOutput[]> {
   const store = new ObjectStore();
-  const pdfs: OpenPdfDocument[] = [];
-  try {
-    const pageRefs = [];
-    for (const input of toolContext.inputs) {
+  const openPdfs: OpenPdfDocument[] = [];
+
+  async function selectAllPages(input: ToolInput): Promise<PageSelection> {
+    try {
       const pdf = await openPdfDocument(toolContext, input, store);
-      pdfs.push(pdf);
-      for (const page of await getPages(pdf, toolContext.checkpoint)) pageRefs.push(page.ref);
+      openPdfs.push(pdf);
+      const pages = await getPages(pdf, toolContext.checkpoint);
+      return { pdf, pages, pageIndexes: [...pages.keys()] };
+    } catch (error) {
+      if (!(error instanceof JobError)) throw error;
+      throw new JobError(error.code, error.message, { ...error.details, inputName: input.name });
     }
-    const output = createPdfDocument(store);
-    setPages(output, pageRefs);
-    const password = pdfs.find((pdf) => pdf.password)?.password;
-    return [await savePdfOutput(toolContext, output, { pageCount: pageRefs.length, password })];
+  }
+
+  try {
+    const [firstInput, ...otherInputs] = toolContext.inputs;
+    const selections: [PageSelection, ...PageSelection[]] = [await selectAllPages(firstInput)];
+    for (const input of otherInputs) selections.push(await selectAllPages(input));
+    return [await savePages(toolContext, selections)];
   } finally {
-    for (const pdf of pdfs) pdf.close();
+    for (const pdf of openPdfs) pdf.close();
   }
 }

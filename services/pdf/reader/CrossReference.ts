@@ -27,10 +27,3 @@ export function assertObjectCount(objectCount: number): void {
     throw new JobError('fileTooLarge', `objectCount=${objectCount} exceeds ${MAX_OBJECT_COUNT}`);
   }
 }
-
-/** Copies the entries of `olderTrailer` that `trailer` lacks. */
-export function inheritTrailerEntries(trailer: PDFDict, olderTrailer: PDFDict): void {
-  for (const [key, value] of olderTrailer.entries()) {
-    if (!trailer.has(key)) trailer.set(key, value);
-  }
-}

@@ -1,13 +1,8 @@
 import { PDFDict, PDFNumber } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { createCorruptFileError } from '../errors';
-import { getItems, getName, getNumber } from '../objects';
-import {
-  assertObjectCount,
-  inheritTrailerEntries,
-  type CrossReference,
-  type ObjectLocation,
-} from './CrossReference';
+import { addMissingEntries, getItems, getName, getNumber } from '../objects';
+import { assertObjectCount, type CrossReference, type ObjectLocation } from './CrossReference';
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, parseObjectAt, StreamRange } from './indirectObject';
 import type { ParserScope } from './ObjectParser';
@@ -154,7 +149,7 @@ export async function readCrossReference(
     // The table of a hybrid file lists its compressed objects as free.
     const hybridOffset = getNumber(sectionTrailer, 'XRefStm');
     if (hybridOffset) await readStream(createReader(FREE_LOCATION), hybridOffset);
-    inheritTrailerEntries(trailer, sectionTrailer);
+    addMissingEntries(trailer, sectionTrailer);
     offset = getNumber(sectionTrailer, 'Prev');
   } while (offset);
   size = Math.max(size, getNumber(trailer, 'Size') ?? 0);

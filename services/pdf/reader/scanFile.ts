@@ -1,12 +1,7 @@
 import { PDFDict, type PDFRef } from 'pdf-lib/cjs';
 import { createCorruptFileError } from '../errors';
-import { getEntry, getName, setEntry } from '../objects';
-import {
-  assertObjectCount,
-  inheritTrailerEntries,
-  type CrossReference,
-  type ObjectLocation,
-} from './CrossReference';
+import { addMissingEntries, getEntry, getName, setEntry } from '../objects';
+import { assertObjectCount, type CrossReference, type ObjectLocation } from './CrossReference';
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, parseObjectAt, StreamRange } from './indirectObject';
 import type { ParserScope } from './ObjectParser';
@@ -32,7 +27,7 @@ export function* scanFile(source: FileSource, scope: ParserScope): Generator<voi
   let isTerminated = false;
 
   function addTrailer(newerTrailer: PDFDict): void {
-    inheritTrailerEntries(newerTrailer, trailer);
+    addMissingEntries(newerTrailer, trailer);
     trailer = newerTrailer;
   }
 

@@ -1,0 +1,102 @@
+import type { PDFDict } from 'pdf-lib/cjs';
+import type { Checkpoint } from '@/services/jobs/createCheckpoint';
+import { addMissingEntries, getEntry, getName, setEntry } from '../objects';
+import { setPages } from '../pageTree';
+import { createPdfDocument, type PdfDocument } from '../PdfDocument';
+import { copyAnnotations } from './annotations';
+import type { Assembly, PageSelection, Source } from './Assembly';
+import { copyNamedDestinations } from './destinations';
+import { copyNameTrees, updateDocumentEntries } from './documentEntries';
+import { EditLog } from './EditLog';
+import { copyForms } from './forms';
+import { copyOptionalContent } from './optionalContent';
+import { copyOutlines } from './outlines';
+import { copyPageLabels } from './pageLabels';
+import { pruneResources } from './pruneResources';
+import { copyStructureTrees, isStructureElement } from './structureTree';
+import { copyThreads } from './threads';
+
+export interface AssembledDocument {
+  pdf: PdfDocument;
+  pageCount: number;
+  /** For the writer. Defined when pages were removed. */
+  isExcluded?(dict: PDFDict): boolean;
+  /** Restores the source documents, so that other pages can be assembled from them. */
+  revert(): void;
+}
+
+function createSources(selections: PageSelection[]): Source[] {
+  let outputIndex = 0;
+  return selections.map((selection) => {
+    const keptPages = selection.pageIndexes.flatMap((pageIndex) => selection.pages[pageIndex] ?? []);
+    const outputIndexes = new Map(keptPages.map(({ ref }) => [ref, outputIndex++]));
+    const removedPages = selection.pages.filter(({ ref }) => !outputIndexes.has(ref));
+    return { ...selection, keptPages, removedPages, outputIndexes, annotations: new Set() };
+  });
+}
+
+/** The output starts with the catalog and the metadata of the first input. */
+function createOutput(selections: [PageSelection, ...PageSelection[]]): PdfDocument {
+  const pdfs = selections.map(({ pdf }) => pdf);
+  const firstPdf = selections[0].pdf;
+  const output = createPdfDocument(firstPdf.store);
+  addMissingEntries(output.catalog, firstPdf.catalog);
+  setEntry(output.trailer, 'Info', getEntry(firstPdf.trailer, 'Info'));
+  return {
+    ...output,
+    version: Math.max(...pdfs.map((pdf) => pdf.version)),
+    password: pdfs.find((pdf) => pdf.password !== undefined)?.password,
+  };
+}
+
+/** Stale links and private data can reach pages and structure elements that no other step has seen. */
+function createExclusionTest(sources: Source[], keptElements: PDFDict[]): (dict: PDFDict) => boolean {
+  const keptDicts = new Set([
+    ...sources.flatMap(({ keptPages }) => keptPages.map(({ dict }) => dict)),
+    ...keptElements,
+  ]);
+  return (dict) => !keptDicts.has(dict) && (getName(dict, 'Type') === 'Page' || isStructureElement(dict));
+}
+
+/**
+ * Builds a document from the selected pages and everything that belongs to them. Nothing is copied: the inputs
+ * share one object store, and the output refers to their objects. Only a single selection may omit pages.
+ */
+export async function assemblePages(
+  selections: [PageSelection, ...PageSelection[]],
+  checkpoint: Checkpoint,
+): Promise<AssembledDocument> {
+  const pdf = createOutput(selections);
+  const { context, catalog } = pdf;
+  const sources = createSources(selections);
+  const edits = new EditLog(pdf.store);
+  const hasRemovedPages = sources.some(({ removedPages }) => removedPages.length > 0);
+  const isReorderOnly = sources.length === 1 && !hasRemovedPages;
+  const assembly: Assembly = { context, catalog, sources, edits, checkpoint, hasRemovedPages, isReorderOnly };
+
+  const pageRefs = sources.flatMap(({ keptPages }) => keptPages.map(({ ref }) => ref));
+  await checkpoint.yieldIfDue();
+  setPages(pdf, pageRefs);
+  for (const source of sources) {
+    await checkpoint.yieldIfDue();
+    for (const { ref } of source.removedPages) edits.removeObject(ref);
+    // A signature refers to its catalog, through which the whole input would be written.
+    edits.replaceObject(getEntry(source.pdf.trailer, 'Root'), getEntry(pdf.trailer, 'Root') ?? catalog);
+  }
+
+  const names = context.obj({});
+  const mappers = await copyNamedDestinations(assembly, names);
+  for (const mapper of mappers) await copyAnnotations(assembly, mapper);
+  await copyForms(assembly, mappers);
+  for (const source of sources) if (hasRemovedPages) await pruneResources(assembly, source);
+  const keptElements = await copyStructureTrees(assembly);
+  await copyOutlines(assembly, mappers);
+  await copyThreads(assembly);
+  await copyPageLabels(assembly);
+  await copyNameTrees(assembly, names);
+  copyOptionalContent(assembly);
+  if (mappers[0]) updateDocumentEntries(assembly, mappers[0]);
+
+  const isExcluded = hasRemovedPages ? createExclusionTest(sources, keptElements) : undefined;
+  return { pdf, pageCount: pageRefs.length, isExcluded, revert: () => edits.revert() };
+}
