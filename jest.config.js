@@ -54,7 +54,7 @@ module.exports = {
     {
       ...commonConfig,
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.[jt]sx?$': [
