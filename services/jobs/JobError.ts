@@ -39,3 +39,7 @@ export class JobError extends Error implements JobFailure {
     this.details = details;
   }
 }
+
+export function createFailure(code: JobErrorCode, details: JobErrorDetails = {}): JobFailure {
+  return { code, details };
+}

@@ -18,7 +18,8 @@ export interface ToolInput {
 }
 
 /** `alreadySmall` and `pngNotSmaller` mean that the output is a copy, because compression gained nothing. */
-export type OutputNotice = 'alreadySmall' | 'pngNotSmaller';
+export const OUTPUT_NOTICES = ['alreadySmall', 'pngNotSmaller'] as const;
+export type OutputNotice = (typeof OUTPUT_NOTICES)[number];
 
 export interface ToolOutput {
   /** A path from `createTemporaryPath`; the runner moves the file into the Library. */

@@ -5,6 +5,8 @@ import {
   MIN_IMAGE_DIMENSION_PX,
   MIN_PASSWORD_LENGTH,
 } from '@/constants/limits';
+import type { Message } from '@/locales/translate';
+import { parseNumber } from '@/utils/parseNumber';
 
 export const ANGLES_DEGREES = [90, 180, 270] as const;
 export const COMPRESSION_LEVELS = ['low', 'medium', 'high'] as const;
@@ -23,12 +25,34 @@ export const STAMP_POSITIONS = [
 ] as const;
 export const MAX_WATERMARK_LENGTH = 100;
 export const MAX_SIZE_LIMIT_KB = 200_000;
+export const MIN_OPACITY_PERCENT = 10;
+const MAX_START_NUMBER = 999_999;
 
 export type CompressionLevel = (typeof COMPRESSION_LEVELS)[number];
 export type StampPosition = (typeof STAMP_POSITIONS)[number];
 
-const dimensionPx = number().integer().min(MIN_IMAGE_DIMENSION_PX).max(MAX_IMAGE_DIMENSION_PX);
-const sizeKb = number().positive().max(MAX_SIZE_LIMIT_KB);
+// Literals instead of createMessage, so that the job runner does not load the translations.
+export const SIZE_LIMIT_MESSAGE: Message = { key: 'tools.compress.invalidSize' };
+const START_NUMBER_MESSAGE: Message = { key: 'tools.pageNumbers.invalidStart' };
+const PASSWORD_LENGTH_MESSAGE: Message = {
+  key: 'tools.protect.invalidLength',
+  values: { minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH },
+};
+const MISSING_TEXT_MESSAGE: Message = { key: 'tools.watermark.missingText' };
+const LONG_TEXT_MESSAGE: Message = {
+  key: 'tools.watermark.textTooLong',
+  values: { maxLength: MAX_WATERMARK_LENGTH },
+};
+
+/** Also accepts the text of a form field. */
+const typedNumber = number().transform((value, original) =>
+  typeof original === 'string' ? parseNumber(original) : value,
+);
+export const dimensionPx = number().integer().min(MIN_IMAGE_DIMENSION_PX).max(MAX_IMAGE_DIMENSION_PX);
+export const sizeKb = typedNumber
+  .typeError(SIZE_LIMIT_MESSAGE)
+  .positive(SIZE_LIMIT_MESSAGE)
+  .max(MAX_SIZE_LIMIT_KB, SIZE_LIMIT_MESSAGE);
 const compressionLevel = string().oneOf(COMPRESSION_LEVELS).default('medium');
 const imageFormat = string().oneOf(IMAGE_FORMATS);
 
@@ -53,15 +77,20 @@ export const rotationSchema = object({ angleDegrees: number().oneOf(ANGLES_DEGRE
 export const compressPdfSchema = object({ compressionLevel, maxSizeKb: sizeKb });
 
 export const watermarkSchema = object({
-  text: string().trim().required().max(MAX_WATERMARK_LENGTH),
-  opacityPercent: number().min(10).max(100).default(40),
+  text: string().trim().required(MISSING_TEXT_MESSAGE).max(MAX_WATERMARK_LENGTH, LONG_TEXT_MESSAGE),
+  opacityPercent: number().min(MIN_OPACITY_PERCENT).max(100).default(40),
   position: string().oneOf(STAMP_POSITIONS).default('center'),
   isDiagonal: boolean().default(true),
 });
 
 export const pageNumbersSchema = object({
   position: string().oneOf(STAMP_POSITIONS).default('bottomCenter'),
-  startNumber: number().integer().min(0).max(999_999).default(1),
+  startNumber: typedNumber
+    .typeError(START_NUMBER_MESSAGE)
+    .integer(START_NUMBER_MESSAGE)
+    .min(0, START_NUMBER_MESSAGE)
+    .max(MAX_START_NUMBER, START_NUMBER_MESSAGE)
+    .default(1),
 });
 
 /** An empty string removes the field; an omitted one keeps the file's value. */
@@ -73,7 +102,10 @@ export const metadataSchema = object({
 });
 
 export const protectPdfSchema = object({
-  newPassword: string().required().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+  newPassword: string()
+    .required(PASSWORD_LENGTH_MESSAGE)
+    .min(MIN_PASSWORD_LENGTH, PASSWORD_LENGTH_MESSAGE)
+    .max(MAX_PASSWORD_LENGTH, PASSWORD_LENGTH_MESSAGE),
 });
 
 export const pdfToImagesSchema = object({

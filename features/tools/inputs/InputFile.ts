@@ -8,7 +8,6 @@ export interface InputSource {
   name: string;
   /** The Library file itself, or the copy of a picked file. */
   path: FilePath;
-  libraryFileId?: string;
 }
 
 /** A file on a tool's screen. It lives in memory only, because it can hold a password. */
