@@ -1,4 +1,4 @@
-import type { PDFObject } from 'pdf-lib/cjs';
+import { PDFNumber, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 import { createArrayIfAny, getArray, getDict, getItems, getName, getNumber, resolveDict } from '../objects';
 import type { Assembly } from './Assembly';
 import type { DestinationMapper } from './destinations';
