@@ -1,3 +1,69 @@
 import type { imageTools as english } from '../en/imageTools';
 
-export const imageTools: typeof english = {};
+export const imageTools: typeof english = {
+  width: 'चौड़ाई',
+  height: 'ऊँचाई',
+  automatic: 'अपने-आप',
+  minimumSize: 'कम से कम',
+  maximumSize: 'ज़्यादा से ज़्यादा',
+  noLimit: 'वैकल्पिक',
+  compress: {
+    byLevel: 'क्वालिटी से',
+    bySize: 'साइज़ से',
+    commonLimits: 'आम सीमाएँ',
+    sizeHint: 'इस साइज़ में सबसे अच्छी क्वालिटी मिलेगी। बहुत बड़ी तस्वीर के पिक्सल भी घटाए जाते हैं।',
+    saveAs: 'किस फ़ॉर्मैट में सेव करें',
+    sameFormat: 'वही फ़ॉर्मैट',
+    pngHint: 'PNG रहते हुए फ़ाइल बहुत कम घटती है। JPG या WEBP में अक्सर काफ़ी छोटी हो जाती है।',
+    useJpg: 'JPG चुनें',
+  },
+  resize: {
+    lock: 'अनुपात बनाए रखें',
+    lockedHint: 'तस्वीर खिंचेगी नहीं',
+    unlockedHint: 'तस्वीर खिंची हुई दिख सकती है',
+    batchHint: 'चौड़ाई या ऊँचाई में से एक लिखें। दूसरी माप हर तस्वीर के अनुपात से अपने-आप तय होगी।',
+  },
+  convert: {
+    title: 'किस फ़ॉर्मैट में बदलें',
+    jpg: 'हर जगह चलता है। पारदर्शी हिस्से सफ़ेद हो जाते हैं।',
+    png: 'क्वालिटी और पारदर्शिता बनी रहती है। फ़ाइल बड़ी होती है।',
+    webp: 'छोटी फ़ाइल, पारदर्शिता के साथ। कुछ फ़ॉर्म में नहीं चलता।',
+  },
+  crop: {
+    picture: 'क्रॉप की जाने वाली तस्वीर',
+    shape: 'अनुपात',
+    free: 'मनचाहा',
+    original: 'मूल',
+    fromLeft: 'बाएँ से',
+    fromTop: 'ऊपर से',
+    moveLeft: 'बॉक्स बाईं ओर खिसकाएँ',
+    moveRight: 'बॉक्स दाईं ओर खिसकाएँ',
+    moveUp: 'बॉक्स ऊपर खिसकाएँ',
+    moveDown: 'बॉक्स नीचे खिसकाएँ',
+    shrink: 'बॉक्स छोटा करें',
+    enlarge: 'बॉक्स बड़ा करें',
+  },
+  fit: {
+    presetLabel: 'फ़ॉर्म में क्या माँगा गया है?',
+    presetHint: 'हर फ़ॉर्म की माँग अलग होती है। अपने फ़ॉर्म के हिसाब से संख्याएँ बदल लें।',
+    presets: {
+      photo: 'फ़ोटो',
+      signature: 'हस्ताक्षर',
+      thumbImpression: 'अंगूठे का निशान',
+      declaration: 'घोषणा',
+      passportPhoto: 'पासपोर्ट साइज़',
+      document: 'दस्तावेज़',
+    },
+    cropTitle: 'जो हिस्सा रखना है, उसे चुनें',
+    batchHint: 'हर तस्वीर का बीच का हिस्सा रखा जाएगा, तस्वीर खिंचेगी नहीं।',
+  },
+  errors: {
+    range: '%{minimum} से %{maximum} के बीच लिखें।',
+    dimensionRequired: 'चौड़ाई या ऊँचाई लिखें।',
+    dimensionOutOfRange:
+      'तस्वीर %{widthPx} × %{heightPx} px की हो जाएगी। दोनों माप 16 से 10,000 px के बीच होनी चाहिए।',
+    maximumRequired: 'ज़्यादा से ज़्यादा साइज़ लिखें।',
+    minimumNotBelowMaximum: 'यह अधिकतम साइज़ से कम होना चाहिए।',
+    requirementMissing: 'फ़ॉर्म में माँगे गए पिक्सल या फ़ाइल साइज़ लिखें।',
+  },
+};

@@ -1,4 +1,3 @@
-import { MAX_IMAGE_DIMENSION_PX, MIN_IMAGE_DIMENSION_PX } from '@/constants/limits';
 import type { CropBox, ImageSize } from '@/services/interfaces/ImageCodec';
 import { JobError } from '@/services/jobs/JobError';
 import type {
@@ -17,7 +16,13 @@ import {
   type ImageEdit,
 } from './encodeImage';
 import { encodeWithinRange } from './encodeWithinRange';
-import { clipCropBox, completeSize, getCenteredCropBox, getCropBoxSize } from './imageGeometry';
+import {
+  clipCropBox,
+  completeSize,
+  getCenteredCropBox,
+  getCropBoxSize,
+  isWithinDimensionLimits,
+} from './imageGeometry';
 import type { ImageInfo } from './ImageInfo';
 import { getToolOutput } from './ImageJob';
 import { getSizeRange } from './sizeRange';
@@ -34,10 +39,7 @@ async function runEdit(
 /** The options schema checks the entered dimensions; this also checks one derived from the aspect ratio. */
 function getOutputSize(imageSize: ImageSize, requestedSize: Partial<ImageSize>): ImageSize {
   const { widthPx, heightPx } = completeSize(imageSize, requestedSize);
-  if (
-    Math.min(widthPx, heightPx) < MIN_IMAGE_DIMENSION_PX ||
-    Math.max(widthPx, heightPx) > MAX_IMAGE_DIMENSION_PX
-  ) {
+  if (!isWithinDimensionLimits({ widthPx, heightPx })) {
     const message = `widthPx=${widthPx}, heightPx=${heightPx} is outside the dimension limits`;
     throw new JobError('invalidOptions', message, { reason: 'dimensionOutOfRange', widthPx, heightPx });
   }

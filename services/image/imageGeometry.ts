@@ -1,3 +1,4 @@
+import { MAX_IMAGE_DIMENSION_PX, MIN_IMAGE_DIMENSION_PX } from '@/constants/limits';
 import type { CropBox, ImageSize } from '@/services/interfaces/ImageCodec';
 
 export function scaleSize({ widthPx, heightPx }: ImageSize, scale: number): ImageSize {
@@ -40,4 +41,11 @@ export function clipCropBox(cropBox: CropBox, { widthPx, heightPx }: ImageSize):
 
 export function getCropBoxSize({ width, height }: CropBox): ImageSize {
   return { widthPx: width, heightPx: height };
+}
+
+export function isWithinDimensionLimits({ widthPx, heightPx }: ImageSize): boolean {
+  return (
+    Math.min(widthPx, heightPx) >= MIN_IMAGE_DIMENSION_PX &&
+    Math.max(widthPx, heightPx) <= MAX_IMAGE_DIMENSION_PX
+  );
 }
