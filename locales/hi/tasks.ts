@@ -1,3 +1,64 @@
 import type { tasks as english } from '../en/tasks';
 
-export const tasks: typeof english = {};
+export const tasks: typeof english = {
+  title: 'काम',
+  dueCount: { one: 'आज %{count} काम बाकी', other: 'आज %{count} काम बाकी' },
+  nothingDue: 'आज कोई काम बाकी नहीं',
+  filters: { today: 'आज', upcoming: 'आने वाले', done: 'पूरे हुए' },
+  overdue: 'समय निकल गया',
+  noDate: 'बिना तारीख़',
+  endOfDay: 'दिन ख़त्म होने तक',
+  dateAndTime: '%{date}, %{time}',
+  doneAt: 'पूरा हुआ: %{time}',
+  newTask: 'नया काम',
+  editTask: 'काम बदलें',
+  quickAdd: { today: 'आज का काम लिखें', upcoming: 'बाद का काम लिखें', submit: 'काम जोड़ें' },
+  markDone: 'पूरा करें',
+  reopen: 'फिर से खोलें',
+  toggleDone: 'पूरा हुआ: %{title}',
+  moreOptions: '%{title} के और विकल्प',
+  moveToToday: 'आज के लिए रखें',
+  moveToTomorrow: 'कल के लिए रखें',
+  toasts: {
+    completed: 'काम पूरा हुआ',
+    reopened: 'काम फिर से खोला गया',
+    deleted: 'काम मिटा दिया गया',
+    saved: '“%{filter}” सूची में सेव हुआ',
+    moved: 'काम की तारीख़ बदल दी गई',
+  },
+  empty: {
+    today: { title: 'आज कुछ बाकी नहीं', message: 'आज के और पीछे छूटे हुए काम यहाँ दिखेंगे।' },
+    upcoming: { title: 'आगे कोई काम नहीं', message: 'बाद के और बिना तारीख़ वाले काम यहाँ दिखेंगे।' },
+    done: {
+      title: 'अभी कोई काम पूरा नहीं हुआ',
+      message: 'काम पर टिक लगाएँ या उसे दाईं ओर खिसकाएँ, वह यहाँ आ जाएगा।',
+    },
+  },
+  fields: {
+    title: 'शीर्षक',
+    titlePlaceholder: 'क्या करना है?',
+    note: 'नोट',
+    notePlaceholder: 'कोई ज़रूरी बात हो तो लिखें',
+    dueDate: 'तारीख़',
+    dueTime: 'समय',
+    nextWeek: 'अगले हफ़्ते',
+    reminder: 'रिमाइंडर',
+  },
+  leads: { none: 'रिमाइंडर नहीं', atDueTime: 'ठीक समय पर', before: '%{duration} पहले' },
+  reminder: {
+    needsDueDate: 'रिमाइंडर के लिए तारीख़ चुनें।',
+    scheduled: 'रिमाइंडर: %{time}',
+    passed: 'रिमाइंडर का समय निकल चुका है, इसलिए रिमाइंडर नहीं आएगा।',
+    moved: 'यह शांत समय में पड़ता है, इसलिए रिमाइंडर बाद में आएगा: %{time}',
+    taskDone: 'यह काम पूरा हो चुका है, इसलिए रिमाइंडर नहीं आएगा।',
+  },
+  errors: {
+    titleRequired: 'शीर्षक लिखें।',
+    tooLong: 'ज़्यादा से ज़्यादा %{maxLength} अक्षर लिखें।',
+  },
+  gone: {
+    title: 'यह काम अब नहीं है',
+    message: 'इसे मिटा दिया गया है। आपके बाकी काम प्लानर में हैं।',
+    action: 'काम देखें',
+  },
+};

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { CheckButton } from '@/components/CheckButton';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
+import { toCalendarDate, type CalendarDate } from '@/utils/calendarDate';
+import { formatTaskTime } from '../formatTaskTime';
+import type { Task } from '../task';
+import { getReminderTime, isTaskOverdue } from '../taskRules';
+import { useTaskActions } from '../useTaskActions';
+
+interface TaskRowProps {
+  task: Task;
+  /** The date that the heading above the row states. Defaults to today. */
+  impliedDate?: CalendarDate;
+  /** A separate touch target at the end of the row. */
+  control?: ReactNode;
+}
+
+/** A checkbox beside the task's text, which opens the editor. */
+export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode {
+  const translation = useTranslation();
+  const { t } = translation;
+  const navigation = useAppNavigation();
+  const { toggleDone } = useTaskActions(task);
+  const now = useNow('minute');
+  const today = toCalendarDate(now);
+  const timeText = formatTaskTime(translation, task, today, impliedDate ?? today);
+  const isOverdue = isTaskOverdue(task, now);
+  const reminderTime = getReminderTime(task);
+  return (
+    <Row gap="xs" style={styles.row}>
+      <CheckButton
+        label={t('tasks.toggleDone', { title: task.title })}
+        isChecked={task.done}
+        onChange={toggleDone}
+      />
+      <Touchable
+        label={[task.title, timeText, isOverdue && t('tasks.overdue')].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+        style={styles.main}
+      >
+        <Text
+          weight="semibold"
+          color={task.done ? 'textSecondary' : 'text'}
+          numberOfLines={2}
+          style={task.done && styles.doneTitle}
+        >
+          {task.title}
+        </Text>
+        {task.note !== '' && !task.done && (
+          <Text size="caption" color="textSecondary" numberOfLines={1}>
+            {task.note}
+          </Text>
+        )}
+        {timeText !== undefined && (
+          <Row gap="xs" style={styles.details}>
+            <Text size="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
+              {timeText}
+            </Text>
+            {reminderTime !== null && reminderTime > now && (
+              <Icon name="bell-outline" size={14} color="primary" />
+            )}
+            {isOverdue && <Badge tone="danger" label={t('tasks.overdue')} />}
+          </Row>
+        )}
+      </Touchable>
+      {control}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the checkbox's icon, which is smaller than its touch target, with the padding of a card.
+  row: { marginLeft: -spacing.sm },
+  main: { flex: 1, minHeight: 52, justifyContent: 'center', gap: 1, paddingVertical: spacing.sm },
+  doneTitle: { textDecorationLine: 'line-through' },
+  details: { flexWrap: 'wrap', columnGap: 6 },
+});

@@ -1,0 +1,61 @@
+import {
+  addCalendarDays,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  toCalendarDate,
+  toInstant,
+  type CalendarDate,
+} from '@/utils/calendarDate';
+import type { Task } from './task';
+
+/** The due time of a task that has a day but no particular time. */
+export const END_OF_DAY_MIN = MINUTES_PER_DAY - 1;
+
+export interface TaskGroups {
+  /** Due before the current minute. */
+  overdue: Task[];
+  today: Task[];
+  /** Due after today. */
+  upcoming: Task[];
+  undated: Task[];
+}
+
+/** Returns `dueAt` minus the lead, before quiet hours apply, or null when the task has no reminder. */
+export function getReminderTime(task: Pick<Task, 'dueAt' | 'reminderLeadMin' | 'done'>): Date | null {
+  if (task.done || task.dueAt === null || task.reminderLeadMin === null) return null;
+  return new Date(Date.parse(task.dueAt) - task.reminderLeadMin * MS_PER_MINUTE);
+}
+
+export function getDueDate({ dueAt }: Task): CalendarDate | null {
+  return dueAt === null ? null : toCalendarDate(new Date(dueAt));
+}
+
+/** A task becomes overdue when its due minute has ended. */
+export function isTaskOverdue({ done, dueAt }: Task, now: Date): boolean {
+  return !done && dueAt !== null && Date.parse(dueAt) + MS_PER_MINUTE <= now.getTime();
+}
+
+/** Returns the tasks whose `dueAt` falls on the local `date`. */
+export function filterTasksDueOn(tasks: readonly Task[], date: CalendarDate): Task[] {
+  const startAt = toInstant(date).toISOString();
+  const endAt = toInstant(addCalendarDays(date, 1)).toISOString();
+  return tasks.filter(({ dueAt }) => dueAt !== null && dueAt >= startAt && dueAt < endAt);
+}
+
+/** Sorts by due time, then by creation time. */
+export function sortTasks(tasks: readonly Task[]): Task[] {
+  const getSortKey = ({ dueAt, createdAt, id }: Task): string => `${dueAt}/${createdAt}/${id}`;
+  return [...tasks].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+export function groupOpenTasks(tasks: readonly Task[], now: Date): TaskGroups {
+  const tomorrowAt = toInstant(addCalendarDays(toCalendarDate(now), 1)).toISOString();
+  const groups: TaskGroups = { overdue: [], today: [], upcoming: [], undated: [] };
+  for (const task of sortTasks(tasks)) {
+    if (task.dueAt === null) groups.undated.push(task);
+    else if (isTaskOverdue(task, now)) groups.overdue.push(task);
+    else if (task.dueAt < tomorrowAt) groups.today.push(task);
+    else groups.upcoming.push(task);
+  }
+  return groups;
+}
