@@ -6,8 +6,6 @@ export const imageTools = {
   maximumSize: 'At most',
   noLimit: 'Optional',
   compress: {
-    byLevel: 'By quality',
-    bySize: 'By size',
     commonLimits: 'Common limits',
     sizeHint: 'You get the best quality that fits. A very large picture is also scaled down.',
     saveAs: 'Save as',

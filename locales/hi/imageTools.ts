@@ -8,8 +8,6 @@ export const imageTools: typeof english = {
   maximumSize: 'ज़्यादा से ज़्यादा',
   noLimit: 'वैकल्पिक',
   compress: {
-    byLevel: 'क्वालिटी से',
-    bySize: 'साइज़ से',
     commonLimits: 'आम सीमाएँ',
     sizeHint: 'इस साइज़ में सबसे अच्छी क्वालिटी मिलेगी। बहुत बड़ी तस्वीर के पिक्सल भी घटाए जाते हैं।',
     saveAs: 'किस फ़ॉर्मैट में सेव करें',

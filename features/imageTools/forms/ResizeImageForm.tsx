@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { Card } from '@/components/Card';
+import { Chip, ChipRow } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { SwitchRow } from '@/components/SwitchRow';
+import type { OptionsFormProps } from '@/features/tools/forms/OptionsForm';
+import { readInitialOptions } from '@/features/tools/forms/readInitialOptions';
+import { useOptionsForm } from '@/features/tools/forms/useOptionsForm';
+import { useTranslation } from '@/hooks/useTranslation';
+import { completeSize } from '@/services/image/imageGeometry';
+import type { ImageSize } from '@/services/interfaces/ImageCodec';
+import { resizeImageSchema } from '@/services/tools/optionSchemas';
+import { parseNumber } from '@/utils/parseNumber';
+import { DimensionFields } from '../components/SizeFields';
+import { createResizeFormSchema, formatFieldNumber } from '../formSchemas';
+
+const SCALE_PERCENTS = [25, 50, 75, 100];
+const BATCH_WIDTHS_PX = [640, 1080, 1920];
+const DEFAULT_BATCH_WIDTH_PX = 1080;
+
+type DimensionTexts = Record<keyof ImageSize, string>;
+
+const EMPTY_TEXTS: DimensionTexts = { widthPx: '', heightPx: '' };
+
+/** Fills the empty one of the two fields from the aspect ratio. */
+function completeTexts(texts: DimensionTexts, imageSize: ImageSize | undefined): DimensionTexts {
+  const size = { widthPx: parseNumber(texts.widthPx), heightPx: parseNumber(texts.heightPx) };
+  if (!imageSize || !(size.widthPx || size.heightPx)) return texts;
+  const { widthPx, heightPx } = completeSize(imageSize, size);
+  return { widthPx: texts.widthPx || String(widthPx), heightPx: texts.heightPx || String(heightPx) };
+}
+
+/** While the aspect ratio is locked, the form holds only the dimension that was typed last. */
+export function ResizeImageForm({ inputs, initialOptions, ref }: OptionsFormProps): ReactNode {
+  const { t } = useTranslation();
+  // The images of a batch have different aspect ratios, so no derived dimension can be shown.
+  const imageSize = inputs.length === 1 ? inputs[0].imageSize : undefined;
+  const { widthPx, heightPx } = readInitialOptions(resizeImageSchema, initialOptions);
+  const defaultWidthPx = heightPx ? undefined : (imageSize?.widthPx ?? DEFAULT_BATCH_WIDTH_PX);
+  const form = useOptionsForm(ref, createResizeFormSchema(inputs), {
+    widthPx: formatFieldNumber(widthPx ?? defaultWidthPx),
+    heightPx: formatFieldNumber(heightPx),
+  });
+  const [isLocked, setIsLocked] = useState(!(widthPx && heightPx));
+
+  const texts = isLocked ? completeTexts(form.values, imageSize) : form.values;
+  const shortcuts = imageSize
+    ? SCALE_PERCENTS.map((percent) => ({
+        label: `${percent}%`,
+        text: String(Math.round((imageSize.widthPx * percent) / 100)),
+      }))
+    : BATCH_WIDTHS_PX.map((width) => ({ label: `${width} px`, text: String(width) }));
+
+  function lockToWidth(widthText: string): void {
+    setIsLocked(true);
+    form.setValues({ widthPx: widthText, heightPx: widthText ? '' : texts.heightPx });
+  }
+
+  function unlockAspectRatio(): void {
+    setIsLocked(false);
+    form.setValues(texts);
+  }
+
+  return (
+    <>
+      <Card>
+        <DimensionFields
+          values={texts}
+          errors={form.errors}
+          onChange={(changes) => form.setValues(isLocked ? { ...EMPTY_TEXTS, ...changes } : changes)}
+        />
+        <ChipRow>
+          {shortcuts.map(({ label, text }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={isLocked && texts.widthPx === text}
+              onPress={() => lockToWidth(text)}
+            />
+          ))}
+        </ChipRow>
+        <SwitchRow
+          title={t('imageTools.resize.lock')}
+          subtitle={t(isLocked ? 'imageTools.resize.lockedHint' : 'imageTools.resize.unlockedHint')}
+          leading={<Icon name={isLocked ? 'link-variant' : 'link-variant-off'} color="primary" />}
+          isOn={isLocked}
+          onChange={(isOn) => (isOn ? lockToWidth(texts.widthPx) : unlockAspectRatio())}
+        />
+      </Card>
+      {!imageSize && isLocked && <Notice message={t('imageTools.resize.batchHint')} />}
+    </>
+  );
+}
