@@ -11,6 +11,7 @@ import { useForm } from '@/hooks/useForm';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { detectFileFormat } from '@/services/files/fileFormats';
+import type { ImageFormat } from '@/services/interfaces/ImageCodec';
 import { compressImageSchema } from '@/services/tools/optionSchemas';
 import { SizeLimitFields } from '../components/SizeFields';
 import { formatFieldNumber, sizeLimitFormSchema } from '../formSchemas';
@@ -70,7 +71,7 @@ export function CompressImageForm({ inputs, initialOptions, ref }: OptionsFormPr
       )}
       <Card>
         <Field label={t('imageTools.compress.saveAs')}>
-          <ChoiceChips
+          <ChoiceChips<ImageFormat | undefined>
             choices={[
               { value: undefined, label: t('imageTools.compress.sameFormat') },
               { value: 'jpg', label: 'JPG' },
