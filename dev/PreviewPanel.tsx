@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { ScheduledNotification } from '@/services/interfaces/Notifier';
 import { MS_PER_MINUTE } from '@/utils/calendarDate';
 import type { PreviewControls } from './createPreviewControls';
 
@@ -14,7 +15,9 @@ function Toggle({ label, onChange }: { label: string; onChange(isOn: boolean): v
 
 /** Styled by dev/public/index.html, which shows it beside the app in a wide window. */
 export function PreviewPanel({ controls }: { controls: PreviewControls }): ReactNode {
-  const { clock, appLifecycle, setDiskFull } = controls.services;
+  const { clock, appLifecycle, notifier, setDiskFull } = controls.services;
+  const [notification, setNotification] = useState<ScheduledNotification>();
+  useEffect(() => notifier.addDeliveryListener(setNotification), [notifier]);
   return (
     <aside className="panel">
       <strong>Preview</strong>
@@ -25,11 +28,20 @@ export function PreviewPanel({ controls }: { controls: PreviewControls }): React
         </button>
       ))}
       <button onClick={() => clock.setTime(new Date())}>Reset the clock</button>
+      <Toggle
+        label="Notifications are denied"
+        onChange={(isOn) => notifier.setPermission(isOn ? 'denied' : 'granted')}
+      />
       <Toggle label="Disk is full" onChange={setDiskFull} />
       <Toggle
         label="App is in the background"
         onChange={(isOn) => appLifecycle.setState(isOn ? 'background' : 'foreground')}
       />
+      {notification && (
+        <button onClick={() => notifier.tapNotification(notification)}>
+          Notification: {notification.title}
+        </button>
+      )}
     </aside>
   );
 }

@@ -3,8 +3,10 @@ import { createDeviceImageCodec } from '@/services/device/createDeviceImageCodec
 import { deviceLocale } from '@/services/device/deviceLocale';
 import type { KeyValueStore } from '@/services/interfaces/KeyValueStore';
 import type { Services } from '@/services/interfaces/Services';
+import { createFakeNotifier } from '../createFakeNotifier';
 import { FakeAppLifecycle } from '../FakeAppLifecycle';
 import { FakeClock } from '../FakeClock';
+import type { FakeNotifier } from '../FakeNotifier';
 import { limitFreeSpace } from '../limitFreeSpace';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { createBrowserFilePicker } from './createBrowserFilePicker';
@@ -18,6 +20,7 @@ const CLOCK_OFFSET_KEY = 'preview.clockOffsetMs';
 const CLOCK_TICK_MS = 200;
 
 export interface PreviewServices extends Services {
+  notifier: FakeNotifier;
   clock: FakeClock;
   appLifecycle: FakeAppLifecycle;
   setDiskFull(isFull: boolean): void;
@@ -56,6 +59,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     imageCodec: createDeviceImageCodec(fileStore),
     pageRasterizer: createBrowserPageRasterizer(fileStore),
     fontLoader: createBrowserFontLoader(),
+    notifier: createFakeNotifier(clock),
     clock,
     appLifecycle: new FakeAppLifecycle(),
     deviceLocale,

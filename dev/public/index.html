@@ -8,7 +8,7 @@
 <style>
   html, body { height: 100%; margin: 0; overflow: hidden; }
   #root { display: flex; height: 100%; max-width: 430px; margin: auto; overflow: clip; box-shadow: 0 0 0 100vmax #cbd5e1; }
-  .panel { display: none; position: fixed; top: 16px; left: 16px; gap: 8px; padding: 16px; border-radius: 12px; background: #fff; font: 14px system-ui; }
+  .panel { display: none; position: fixed; top: 16px; left: 16px; width: 200px; gap: 8px; padding: 16px; border-radius: 12px; background: #fff; font: 14px system-ui; }
   @media (min-width: 940px) { .panel { display: grid; } }
 </style>
 </head>

@@ -5,6 +5,7 @@ import { createDeviceFileSharer } from './createDeviceFileSharer';
 import { createDeviceFileStore } from './createDeviceFileStore';
 import { createDeviceFontLoader } from './createDeviceFontLoader';
 import { createDeviceImageCodec } from './createDeviceImageCodec';
+import { createDeviceNotifier } from './createDeviceNotifier';
 import { createDevicePageRasterizer } from './createDevicePageRasterizer';
 import { createDevicePdfCrypto } from './createDevicePdfCrypto';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     imageCodec: createDeviceImageCodec(fileStore),
     pageRasterizer: createDevicePageRasterizer(fileStore),
     fontLoader: createDeviceFontLoader(),
+    notifier: createDeviceNotifier(),
     clock: deviceClock,
     appLifecycle: deviceAppLifecycle,
     deviceLocale,

@@ -5,6 +5,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
 import type { KeyValueStore } from './KeyValueStore';
+import type { Notifier } from './Notifier';
 import type { ProcessingServices } from './ProcessingServices';
 
 /** Every device capability. An entry point builds one and hands it to `App`. */
@@ -12,6 +13,7 @@ export interface Services extends ProcessingServices {
   keyValueStore: KeyValueStore;
   filePicker: FilePicker;
   fileSharer: FileSharer;
+  notifier: Notifier;
   clock: Clock;
   appLifecycle: AppLifecycle;
   deviceLocale: DeviceLocale;

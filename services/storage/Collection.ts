@@ -69,6 +69,17 @@ export class Collection<Value> {
     return keys.map((key) => records.get(key)).filter((record) => record !== undefined);
   }
 
+  /** Like `readMany`, but caches nothing, for passes over more data than should stay in memory. */
+  async scanMany(keys: readonly string[]): Promise<Value[]> {
+    const unreadKeys = keys.filter((key) => this.needsRead(key));
+    const texts = await this.readTexts(unreadKeys);
+    const textByKey = new Map(unreadKeys.map((key, index) => [key, texts[index]]));
+    const { records } = this.store.getState();
+    return keys
+      .map((key) => records.get(key) ?? this.parseRecord(textByKey.get(key)))
+      .filter((record) => record !== undefined);
+  }
+
   /** Brings the records into `store`. Never rejects. */
   async load(keys: readonly string[]): Promise<void> {
     const unreadKeys = keys.filter((key) => this.needsRead(key));
@@ -151,6 +162,8 @@ export class Collection<Value> {
 
   /** One oversized value fails a whole batch on Android, so a failed batch is read again key by key. */
   private async readTexts(keys: string[]): Promise<(string | null | undefined)[]> {
+    // AsyncStorage rejects an empty key list.
+    if (keys.length === 0) return [];
     const storageKeys = keys.map((key) => this.backend.keyPrefix + key);
     try {
       const textByKey = new Map(await this.backend.keyValueStore.multiGet(storageKeys));

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createFakeNotifier } from '@/dev/createFakeNotifier';
 import { FakeAppLifecycle } from '@/dev/FakeAppLifecycle';
 import { FakeClock } from '@/dev/FakeClock';
 import { limitFreeSpace } from '@/dev/limitFreeSpace';
@@ -36,6 +37,7 @@ export function createTestServices({ time = START_TIME, languageCodes = ['en'] }
     keyValueStore: new MemoryKeyValueStore(),
     filePicker: new FakeFilePicker(),
     fileSharer: new FakeFileSharer(fileStore),
+    notifier: createFakeNotifier(clock),
     clock,
     appLifecycle: new FakeAppLifecycle(),
     deviceLocale: { getLanguageCodes: () => languageCodes, uses24HourClock: () => false },
