@@ -1,1 +1,20 @@
-export const journal = {};
+export const journal = {
+  entryCount: { one: '1 entry in %{month}', other: '%{count} entries in %{month}' },
+  hasEntry: 'has an entry',
+  writeToday: 'Write about today',
+  continueToday: 'Continue today’s entry',
+  emptyMessage: 'Tap any day to write about it. Your journal stays on this phone.',
+  search: 'Search your journal',
+  closeSearch: 'Close search',
+  noMatchTitle: 'No entry found',
+  noMatchMessage: 'Try fewer words or another spelling.',
+  entry: 'Journal entry',
+  placeholder: 'How was your day?',
+  saveState: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
+  saveFailed: 'This entry is not saved yet. Free up some space before closing the app.',
+  tooLong: 'That text was not added. It would make %{length} characters, and an entry holds %{limit}.',
+  deleted: 'Entry deleted',
+  unreadable: 'This entry could not be read',
+  unreadableMessage: 'If you start again, the unreadable copy is still kept and included in backups.',
+  startAgain: 'Start a new entry',
+};
