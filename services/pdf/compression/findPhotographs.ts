@@ -7,7 +7,7 @@ import type { IndirectStream } from './collectStreams';
 import { getFilterNames } from '../streams/decodeStream';
 import { getStreamBody } from '../streams/LazyStream';
 
-type ColorFamily = 'deviceGray' | 'calibratedGray' | 'rgb' | 'indexed';
+type ColorFamily = 'deviceGray' | 'calibratedGray' | 'rgb' | 'indexed' | 'embedded';
 
 /** An image that an RGB JPEG could replace. */
 export interface Photograph extends IndirectStream {
@@ -39,8 +39,15 @@ function parseColorSpace(
   return { name: `${family}${componentCount}`, parameter };
 }
 
+/** Such an image may leave its colour space and bit depth to its own header. */
+function isJpeg2000(dict: PDFDict): boolean {
+  return getFilterNames(dict).includes('JPXDecode');
+}
+
 function getColorFamily(dict: PDFDict): ColorFamily | undefined {
-  const { name, parameter } = parseColorSpace(dict.context, getValue(dict, 'ColorSpace'));
+  const colorSpace = getValue(dict, 'ColorSpace');
+  if (!colorSpace && isJpeg2000(dict)) return 'embedded';
+  const { name, parameter } = parseColorSpace(dict.context, colorSpace);
   if (name !== '/Indexed') return COLOR_FAMILIES.get(name);
   return COLOR_FAMILIES.has(parseColorSpace(dict.context, parameter).name) ? 'indexed' : undefined;
 }
@@ -58,7 +65,7 @@ function toPhotograph({ ref, stream }: IndirectStream): Photograph | undefined {
   const { dict } = stream;
   const size = { widthPx: getNumber(dict, 'Width') ?? 0, heightPx: getNumber(dict, 'Height') ?? 0 };
   const colorFamily = getColorFamily(dict);
-  const defaultBitCount = getFilterNames(dict).includes('JPXDecode') ? MIN_BITS_PER_COMPONENT : 1;
+  const defaultBitCount = isJpeg2000(dict) ? MIN_BITS_PER_COMPONENT : 1;
   const isEligible =
     (getNumber(dict, 'BitsPerComponent') ?? defaultBitCount) >= MIN_BITS_PER_COMPONENT &&
     Math.min(size.widthPx, size.heightPx) >= MIN_EDGE_PX &&
