@@ -1,3 +1,6 @@
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { createLibraryStore } from './libraryStore';
 
-export async function startLibrary(_runtime: AppRuntime): Promise<void> {}
+export function startLibrary(runtime: AppRuntime): Promise<void> {
+  return runtime.getStore(createLibraryStore).settleTrash();
+}

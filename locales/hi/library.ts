@@ -1,3 +1,82 @@
 import type { library as english } from '../en/library';
 
-export const library: typeof english = {};
+export const library: typeof english = {
+  fileCount: { one: '1 फ़ाइल', other: '%{count} फ़ाइलें' },
+  pageCount: { one: '1 पेज', other: '%{count} पेज' },
+  noFiles: 'अभी कोई फ़ाइल नहीं',
+  missing: 'फ़ाइल नहीं मिली',
+  protected: 'सुरक्षित',
+  unreadable: '“%{name}” की जानकारी पढ़ी नहीं जा सकी। फ़ाइल सुरक्षित रखी है।',
+  search: 'फ़ाइलें खोजें',
+  closeSearch: 'खोज बंद करें',
+  filters: { all: 'सभी', recent: 'हाल की', pdf: 'PDF', image: 'इमेज' },
+  sort: {
+    title: 'क्रम चुनें',
+    newest: 'नई पहले',
+    oldest: 'पुरानी पहले',
+    nameAscending: 'नाम, सीधे क्रम में',
+    nameDescending: 'नाम, उल्टे क्रम में',
+  },
+  empty: {
+    openTools: 'टूल खोलें',
+    showAll: 'सभी फ़ाइलें देखें',
+    all: {
+      title: 'आपकी फ़ाइलें यहाँ दिखेंगी',
+      message: 'जो भी फ़ाइल आप जोड़ेंगे, छोटी करेंगे या बदलेंगे, वह लाइब्रेरी में रहेगी।',
+    },
+    recent: { title: 'अभी कोई फ़ाइल नहीं खोली', message: 'आपकी खोली हुई पिछली 20 फ़ाइलें यहाँ दिखेंगी।' },
+    pdf: { title: 'अभी कोई PDF नहीं', message: 'आपकी बनाई या इंपोर्ट की हुई PDF लाइब्रेरी में रहती हैं।' },
+    image: { title: 'अभी कोई इमेज नहीं', message: 'आपकी बनाई या इंपोर्ट की हुई इमेज लाइब्रेरी में रहती हैं।' },
+    noMatch: { title: 'इस नाम की कोई फ़ाइल नहीं', message: 'वर्तनी जाँचें या कम शब्दों से खोजें।' },
+  },
+  actions: {
+    more: '%{name} के और विकल्प',
+    saveToDevice: 'फ़ोन में सेव करें',
+    useInTool: 'टूल में इस्तेमाल करें',
+    tools: 'टूल',
+  },
+  selection: {
+    start: 'चुनें',
+    end: 'चुनना बंद करें',
+    all: 'सभी चुनें',
+    none: 'सभी से निशान हटाएँ',
+    count: '%{count} चुनी गईं',
+    hint: 'फ़ाइलों पर टैप करके चुनें',
+  },
+  import: {
+    action: 'फ़ाइल इंपोर्ट करें',
+    working: 'इंपोर्ट हो रहा है…',
+    done: { one: '1 फ़ाइल इंपोर्ट हुई', other: '%{count} फ़ाइलें इंपोर्ट हुईं' },
+    failed: '“%{name}” इंपोर्ट नहीं हुई। %{reason}',
+    severalFailed: '%{count} फ़ाइलें इंपोर्ट नहीं हुईं, जैसे “%{name}”। %{reason}',
+    tooMany: 'एक बार में %{count} फ़ाइलें ही इंपोर्ट हो सकती हैं।',
+  },
+  recovered: {
+    name: 'वापस मिली फ़ाइल',
+    notice: { one: '1 फ़ाइल वापस मिल गई', other: '%{count} फ़ाइलें वापस मिल गईं' },
+  },
+  rename: {
+    title: 'फ़ाइल का नाम बदलें',
+    label: 'फ़ाइल का नाम',
+    hint: 'नाम के आखिर में %{extension} लगा रहेगा',
+    empty: 'नाम लिखें।',
+    tooLong: 'ज़्यादा से ज़्यादा %{count} अक्षर लिखें।',
+    taken: 'इस नाम की फ़ाइल पहले से है।',
+  },
+  picker: {
+    title: 'लाइब्रेरी से चुनें',
+    add: { one: '1 फ़ाइल जोड़ें', other: '%{count} फ़ाइलें जोड़ें' },
+    limit: 'ज़्यादा से ज़्यादा %{count} फ़ाइलें चुन सकते हैं।',
+  },
+  zip: { title: 'फ़ाइलें तैयार हो रही हैं', message: 'ये एक ZIP फ़ाइल में शेयर होंगी।' },
+  deleted: { one: 'फ़ाइल मिटा दी गई', other: '%{count} फ़ाइलें मिटा दी गईं' },
+  savedToDevice: { one: 'फ़ोन में सेव हो गई', other: '%{count} फ़ाइलें फ़ोन में सेव हो गईं' },
+  errors: {
+    missingFile: '“%{name}” अब इस फ़ोन में नहीं है।',
+    notEnoughSpace: 'फ़ोन में जगह कम है। कुछ जगह खाली करके फिर कोशिश करें।',
+    fileTooLarge: 'ये फ़ाइलें एक साथ शेयर करने के लिए बहुत बड़ी हैं। कम फ़ाइलें चुनें।',
+    shareFailed: 'शेयर नहीं हो सका। फिर कोशिश करें।',
+    saveFailed: 'वहाँ सेव नहीं हो सका। कोई दूसरा फ़ोल्डर चुनें।',
+    undoExpired: 'अब इसे वापस नहीं लाया जा सकता।',
+  },
+};
