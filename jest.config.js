@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@kayahr',
   '@noble',
+  '@scure',
   '@hyzyla',
   '@libpdf',
   'fast-png',
@@ -34,7 +35,7 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, plugins: [DYNAMIC_IMPORT_PLUGIN] }] },
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller, plugins: [DYNAMIC_IMPORT_PLUGIN] }] },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
@@ -57,7 +58,7 @@ module.exports = {
       testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
       testMatch: ['**/*.test.ts'],
       transform: {
-        '\\.[jt]sx?$': [
+        '\\.m?[jt]sx?$': [
           'babel-jest',
           {
             configFile: false,

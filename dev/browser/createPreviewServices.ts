@@ -15,6 +15,7 @@ import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserFontLoader } from './createBrowserFontLoader';
 import { createBrowserPageRasterizer } from './createBrowserPageRasterizer';
 import { createBrowserPdfCrypto } from './createBrowserPdfCrypto';
+import { createBrowserPdfViewer } from './createBrowserPdfViewer';
 
 const CLOCK_OFFSET_KEY = 'preview.clockOffsetMs';
 const CLOCK_TICK_MS = 200;
@@ -50,20 +51,24 @@ export async function createPreviewServices(): Promise<PreviewServices> {
         : AsyncStorage.multiSet(entries),
   };
   const clock = createPreviewClock();
-  return {
-    keyValueStore,
+  const processingServices = {
     fileStore,
-    filePicker: createBrowserFilePicker(),
-    fileSharer: createBrowserFileSharer(fileStore),
     pdfCrypto: createBrowserPdfCrypto(),
     imageCodec: createDeviceImageCodec(fileStore),
     pageRasterizer: createBrowserPageRasterizer(fileStore),
     fontLoader: createBrowserFontLoader(),
+  };
+  return {
+    ...processingServices,
+    keyValueStore,
+    filePicker: createBrowserFilePicker(),
+    fileSharer: createBrowserFileSharer(fileStore),
     notifier: createFakeNotifier(clock),
     clock,
     appLifecycle: new FakeAppLifecycle(),
     deviceLocale,
     dateTimePicker: browserDateTimePicker,
+    PdfViewer: createBrowserPdfViewer(processingServices),
     setDiskFull: (isFull) => fileStore.setFreeBytes(isFull ? 0 : null),
   };
 }

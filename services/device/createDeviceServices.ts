@@ -12,6 +12,7 @@ import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceClock } from './deviceClock';
 import { deviceDateTimePicker } from './deviceDateTimePicker';
 import { deviceLocale } from './deviceLocale';
+import { DevicePdfViewer } from './DevicePdfViewer';
 
 export function createDeviceServices(): Services {
   const fileStore = createDeviceFileStore();
@@ -29,5 +30,6 @@ export function createDeviceServices(): Services {
     appLifecycle: deviceAppLifecycle,
     deviceLocale,
     dateTimePicker: deviceDateTimePicker,
+    PdfViewer: DevicePdfViewer,
   };
 }

@@ -6,6 +6,7 @@ import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Notifier } from './Notifier';
+import type { PdfViewer } from './PdfViewer';
 import type { ProcessingServices } from './ProcessingServices';
 
 /** Every device capability. An entry point builds one and hands it to `App`. */
@@ -18,4 +19,5 @@ export interface Services extends ProcessingServices {
   appLifecycle: AppLifecycle;
   deviceLocale: DeviceLocale;
   dateTimePicker: DateTimePicker;
+  PdfViewer: PdfViewer;
 }

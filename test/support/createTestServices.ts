@@ -42,6 +42,8 @@ export function createTestServices({ time = START_TIME, languageCodes = ['en'] }
     appLifecycle: new FakeAppLifecycle(),
     deviceLocale: { getLanguageCodes: () => languageCodes, uses24HourClock: () => false },
     dateTimePicker: new FakeDateTimePicker(),
+    // The fake viewer imports React Native, so only whole-app tests get it.
+    PdfViewer: () => null,
   } satisfies Services;
 }
 

@@ -6,6 +6,7 @@ import { createSettingsStore } from '@/features/settings/settingsStore';
 import { createNavigationRef } from '@/hooks/createNavigationRef';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { createTestRuntime, createTestServices, type TestServices } from './createTestServices';
+import { FakePdfViewer } from './FakePdfViewer';
 
 interface LaunchOptions {
   services?: TestServices;
@@ -22,7 +23,8 @@ export class TestApp {
 
   async start() {
     const previousRuntime = this.runtime;
-    render(<App services={this.services} onLaunch={(runtime) => (this.runtime = runtime)} />);
+    const services = { ...this.services, PdfViewer: FakePdfViewer };
+    render(<App services={services} onLaunch={(runtime) => (this.runtime = runtime)} />);
     await waitFor(() => expect(this.runtime !== previousRuntime).toBe(true));
   }
 
