@@ -41,7 +41,7 @@ export const imageTools = {
   },
   fit: {
     presetLabel: 'What does the form ask for?',
-    presetHint: 'Forms differ. Change any number to match yours.',
+    presetHint: 'Forms differ. Change any number below to match yours.',
     presets: {
       photo: 'Photo',
       signature: 'Signature',
@@ -50,8 +50,7 @@ export const imageTools = {
       passportPhoto: 'Passport size',
       document: 'Document',
     },
-    cropTitle: 'Choose the part to keep',
-    batchHint: 'Each picture is cropped from its centre, never stretched.',
+    batchHint: 'A picture of another shape is cropped from its centre, never stretched.',
   },
   errors: {
     range: 'Enter %{minimum} to %{maximum}.',

@@ -43,7 +43,7 @@ export const imageTools: typeof english = {
   },
   fit: {
     presetLabel: 'फ़ॉर्म में क्या माँगा गया है?',
-    presetHint: 'हर फ़ॉर्म की माँग अलग होती है। अपने फ़ॉर्म के हिसाब से संख्याएँ बदल लें।',
+    presetHint: 'हर फ़ॉर्म की माँग अलग होती है। अपने फ़ॉर्म के हिसाब से नीचे की संख्याएँ बदल लें।',
     presets: {
       photo: 'फ़ोटो',
       signature: 'हस्ताक्षर',
@@ -52,8 +52,7 @@ export const imageTools: typeof english = {
       passportPhoto: 'पासपोर्ट साइज़',
       document: 'दस्तावेज़',
     },
-    cropTitle: 'जो हिस्सा रखना है, उसे चुनें',
-    batchHint: 'हर तस्वीर का बीच का हिस्सा रखा जाएगा, तस्वीर खिंचेगी नहीं।',
+    batchHint: 'अनुपात अलग होने पर तस्वीर का बीच का हिस्सा रखा जाएगा, वह खिंचेगी नहीं।',
   },
   errors: {
     range: '%{minimum} से %{maximum} के बीच लिखें।',

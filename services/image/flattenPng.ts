@@ -12,7 +12,7 @@ import {
   readPngHeader,
   type PngHeader,
 } from './formats/png';
-import { readPngRows } from './formats/pngRows';
+import { readPngRows, type PngRow } from './formats/pngRows';
 import type { ImageJob } from './ImageJob';
 
 const WHITE = 255;
@@ -24,25 +24,22 @@ interface PixelLayout {
   sampleLength: number;
 }
 
-/** Writes the colour samples of `row`, composited on white, after the filter type byte of `scanline`. */
-function compositeRow(
-  row: Uint8Array,
-  scanline: Uint8Array,
-  { colorCount, sampleLength }: PixelLayout,
-): void {
+/** `colors` holds the result for `previousRow`, so only the pixels that differ from it are composited. */
+function compositeRow(row: PngRow, previousRow: PngRow, colors: Uint8Array, layout: PixelLayout): void {
+  const { colorCount, sampleLength } = layout;
+  const { bytes, words } = row;
+  const previousWords = previousRow.words;
   const alphaOffset = colorCount * sampleLength;
   const pixelLength = alphaOffset + sampleLength;
-  scanline.fill(WHITE, 1);
-  for (
-    let offset = 0, outputOffset = 1;
-    offset < row.length;
-    offset += pixelLength, outputOffset += colorCount
-  ) {
-    const alpha = row[offset + alphaOffset] ?? 0;
-    if (alpha === 0) continue;
+  const wordsPerPixel = pixelLength / words.BYTES_PER_ELEMENT;
+  for (let wordIndex = 0, wordCount = words.length; wordIndex < wordCount; wordIndex += 1) {
+    if (words[wordIndex] === previousWords[wordIndex]) continue;
+    const pixelIndex = Math.floor(wordIndex / wordsPerPixel);
+    const offset = pixelIndex * pixelLength;
+    const alpha = bytes[offset + alphaOffset] ?? 0;
     for (let colorIndex = 0; colorIndex < colorCount; colorIndex += 1) {
-      const color = row[offset + colorIndex * sampleLength] ?? 0;
-      scanline[outputOffset + colorIndex] =
+      const color = bytes[offset + colorIndex * sampleLength] ?? 0;
+      colors[pixelIndex * colorCount + colorIndex] =
         alpha === OPAQUE ? color : WHITE - Math.round(((WHITE - color) * alpha) / OPAQUE);
     }
   }
@@ -68,9 +65,10 @@ async function writeOpaquePng(
 
   // The file is read once by the codec and deleted, so compressing it would only cost time.
   const deflater = new Zlib({ level: 0 }, (bytes) => writer.writeBytes(createPngChunk('IDAT', bytes)));
-  const scanline = new Uint8Array(1 + header.widthPx * layout.colorCount);
-  for (const row of readPngRows(source, chunks, { rowLength: header.widthPx * pixelLength, pixelLength })) {
-    compositeRow(row, scanline, layout);
+  // The first byte is the filter type, none. The row above the first counts as transparent, and so as white.
+  const scanline = new Uint8Array(1 + header.widthPx * layout.colorCount).fill(WHITE, 1);
+  for (const { row, previousRow } of readPngRows(source, chunks, { widthPx: header.widthPx, pixelLength })) {
+    compositeRow(row, previousRow, scanline.subarray(1), layout);
     deflater.push(scanline);
     if (checkpoint.isDue()) await checkpoint.yieldIfDue();
   }

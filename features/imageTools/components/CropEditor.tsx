@@ -26,6 +26,8 @@ export interface CropEditorProps {
   onChange(cropBox: CropBox): void;
   /** Width / height that every change keeps. Undefined leaves the shape free. */
   aspectRatio?: number;
+  /** Replaces the size of the box in the label. */
+  sizeLabel?: string;
   /** The picture's greatest share of the window's height. */
   maxHeightRatio?: number;
 }
@@ -37,6 +39,7 @@ export function CropEditor({
   cropBox,
   onChange,
   aspectRatio,
+  sizeLabel = `${cropBox.width} × ${cropBox.height} px`,
   maxHeightRatio = DEFAULT_HEIGHT_RATIO,
 }: CropEditorProps): ReactNode {
   const { t } = useTranslation();
@@ -98,7 +101,7 @@ export function CropEditor({
         ))}
       </View>
       <View style={styles.controls}>
-        <CropSizeLabel text={`${cropBox.width} × ${cropBox.height} px`} />
+        <CropSizeLabel text={sizeLabel} />
         <CropButtons cropBox={cropBox} constraints={constraints} onChange={onChange} />
       </View>
     </View>

@@ -3,19 +3,19 @@ import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
-import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
 import { ImageFormatField } from '@/features/tools/forms/ImageFormatField';
 import type { OptionsFormProps } from '@/features/tools/forms/OptionsForm';
 import { readInitialOptions } from '@/features/tools/forms/readInitialOptions';
 import { useForm } from '@/hooks/useForm';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getCenteredCropBox, isWithinDimensionLimits } from '@/services/image/imageGeometry';
-import type { CropBox } from '@/services/interfaces/ImageCodec';
+import type { CropBox, ImageSize } from '@/services/interfaces/ImageCodec';
 import { fitImageSchema } from '@/services/tools/optionSchemas';
 import { parseNumber } from '@/utils/parseNumber';
 import { CropEditor } from '../components/CropEditor';
 import { DimensionFields, SizeLimitFields } from '../components/SizeFields';
-import { clampCropBox } from '../cropGeometry';
+import { clampCropBox, getFullCropBox } from '../cropGeometry';
 import { findFitPreset, FIT_PRESET_IDS, FIT_PRESETS, type FitRequirements } from '../fitPresets';
 import { createFitFormSchema, formatFieldNumber } from '../formSchemas';
 
@@ -52,6 +52,19 @@ function getAspectRatio({ widthPx, heightPx }: FitRequirements): number | undefi
     : undefined;
 }
 
+/** Returns, for example, "200 × 230 px · 20–50 KB", or undefined while the dimensions are open. */
+function describeRequirements(requirements: FitRequirements): string | undefined {
+  const { widthPx, heightPx, minSizeKb, maxSizeKb } = requirements;
+  if (!getAspectRatio(requirements)) return undefined;
+  const dimensions = `${widthPx} × ${heightPx} px`;
+  return maxSizeKb ? `${dimensions} · ${minSizeKb || 0}–${maxSizeKb} KB` : dimensions;
+}
+
+function getCropBox(imageSize: ImageSize, aspectRatio: number | undefined, selectedBox?: CropBox): CropBox {
+  if (selectedBox) return clampCropBox(selectedBox, imageSize);
+  return aspectRatio ? getCenteredCropBox(imageSize, aspectRatio) : getFullCropBox(imageSize);
+}
+
 export function FitImageForm({ inputs, initialOptions, ref }: OptionsFormProps): ReactNode {
   const { t } = useTranslation();
   const [{ path, imageSize }] = inputs;
@@ -72,9 +85,7 @@ export function FitImageForm({ inputs, initialOptions, ref }: OptionsFormProps):
   const selectedBox =
     selection?.path === path && selection.aspectRatio === aspectRatio ? selection.cropBox : undefined;
   const cropBox =
-    inputs.length === 1 && imageSize && aspectRatio
-      ? clampCropBox(selectedBox ?? getCenteredCropBox(imageSize, aspectRatio), imageSize)
-      : undefined;
+    inputs.length === 1 && imageSize ? getCropBox(imageSize, aspectRatio, selectedBox) : undefined;
 
   useImperativeHandle(ref, () => ({
     getOptions() {
@@ -86,30 +97,33 @@ export function FitImageForm({ inputs, initialOptions, ref }: OptionsFormProps):
   return (
     <>
       <Card>
-        <Field label={t('imageTools.fit.presetLabel')} hint={t('imageTools.fit.presetHint')}>
+        <Field label={t('imageTools.fit.presetLabel')}>
           <ChoiceChips
             choices={FIT_PRESET_IDS.map((value) => ({ value, label: t(`imageTools.fit.presets.${value}`) }))}
             value={findFitPreset(requirements)}
             onChange={(presetId) => form.setValues(formatRequirements(FIT_PRESETS[presetId]))}
           />
         </Field>
+        <Text size="caption" color="textSecondary">
+          {t('imageTools.fit.presetHint')}
+        </Text>
+      </Card>
+      {imageSize && cropBox && (
+        <CropEditor
+          path={path}
+          imageSize={imageSize}
+          cropBox={cropBox}
+          aspectRatio={aspectRatio}
+          sizeLabel={describeRequirements(requirements)}
+          onChange={(nextBox) => setSelection({ path, aspectRatio, cropBox: nextBox })}
+        />
+      )}
+      {inputs.length > 1 && <Notice message={t('imageTools.fit.batchHint')} />}
+      <Card>
         <DimensionFields values={form.values} errors={form.errors} onChange={form.setValues} />
         <SizeLimitFields values={form.values} errors={form.errors} onChange={form.setValues} />
         <ImageFormatField value={outputFormat} onChange={setOutputFormat} />
       </Card>
-      {imageSize && cropBox && (
-        <>
-          <SectionTitle title={t('imageTools.fit.cropTitle')} />
-          <CropEditor
-            path={path}
-            imageSize={imageSize}
-            cropBox={cropBox}
-            aspectRatio={aspectRatio}
-            onChange={(nextBox) => setSelection({ path, aspectRatio, cropBox: nextBox })}
-          />
-        </>
-      )}
-      {inputs.length > 1 && aspectRatio !== undefined && <Notice message={t('imageTools.fit.batchHint')} />}
     </>
   );
 }

@@ -3,13 +3,22 @@ import { createCorruptImageError, type ByteSource } from './byteSource';
 import type { PngChunk } from './png';
 
 const FILTER_TYPES = { none: 0, sub: 1, up: 2, average: 3, paeth: 4 };
-// Deflate expands by a factor of at most 1,032, so one step yields at most about 2 MB.
-const INFLATE_STEP_LENGTH = 2048;
-const READ_LENGTH = 32 * INFLATE_STEP_LENGTH;
+/** All but the highest bit of each byte of a word. */
+const LOW_BITS = 0x7f7f7f7f;
+// Deflate expands by a factor of at most 1,032, so one step yields at most about 0.5 MB.
+const INFLATE_STEP_LENGTH = 512;
+const READ_LENGTH = 128 * INFLATE_STEP_LENGTH;
 
 export interface RowLayout {
-  rowLength: number;
+  widthPx: number;
+  /** 2, 4 or 8 bytes, which covers every PNG with an alpha channel. */
   pixelLength: number;
+}
+
+/** Two views of one row. Without a JIT, a loop over words is several times faster than one over bytes. */
+export interface PngRow {
+  bytes: Uint8Array;
+  words: Uint16Array | Int32Array;
 }
 
 function* inflateImageData(source: ByteSource, chunks: PngChunk[]): Generator<Uint8Array> {
@@ -29,76 +38,86 @@ function* inflateImageData(source: ByteSource, chunks: PngChunk[]): Generator<Ui
   }
 }
 
-function unfilterPaeth(row: Uint8Array, previousRow: Uint8Array, pixelLength: number): void {
-  for (let channelIndex = 0; channelIndex < pixelLength; channelIndex += 1) {
+function createRow({ widthPx, pixelLength }: RowLayout): PngRow {
+  const bytes = new Uint8Array(widthPx * pixelLength);
+  return { bytes, words: pixelLength === 2 ? new Uint16Array(bytes.buffer) : new Int32Array(bytes.buffer) };
+}
+
+/** Applies the Paeth predictor to each byte of the words. */
+function predictPaeth(leftWord: number, upperWord: number, upperLeftWord: number): number {
+  let predictor = 0;
+  for (let shift = 0; shift < 32; shift += 8) {
+    const left = (leftWord >> shift) & 0xff;
+    const upper = (upperWord >> shift) & 0xff;
+    const upperLeft = (upperLeftWord >> shift) & 0xff;
+    const leftDistance = Math.abs(upper - upperLeft);
+    const upperDistance = Math.abs(left - upperLeft);
+    const upperLeftDistance = Math.abs(left + upper - 2 * upperLeft);
+    if (leftDistance <= upperDistance && leftDistance <= upperLeftDistance) predictor |= left << shift;
+    else predictor |= (upperDistance <= upperLeftDistance ? upper : upperLeft) << shift;
+  }
+  return predictor;
+}
+
+function unfilterRow(
+  filterType: number,
+  { words }: PngRow,
+  previousRow: PngRow,
+  wordsPerPixel: number,
+): void {
+  const { none, sub, up, average, paeth } = FILTER_TYPES;
+  if (filterType === none) return;
+  if (filterType > paeth) throw createCorruptImageError(`PNG filterType=${filterType}`);
+  const upperWords = previousRow.words;
+  for (let firstIndex = 0; firstIndex < wordsPerPixel; firstIndex += 1) {
     let left = 0;
     let upperLeft = 0;
-    for (let index = channelIndex, length = row.length; index < length; index += pixelLength) {
-      const upper = previousRow[index] ?? 0;
-      let predictor = left;
-      // Equal neighbours select `left`. The test saves the distances in the flat areas of a graphic.
-      if (upper !== upperLeft) {
-        const leftDistance = Math.abs(upper - upperLeft);
-        const upperDistance = Math.abs(left - upperLeft);
-        const upperLeftDistance = Math.abs(left + upper - 2 * upperLeft);
-        if (leftDistance > upperDistance || leftDistance > upperLeftDistance) {
-          predictor = upperDistance <= upperLeftDistance ? upper : upperLeft;
-        }
-      }
-      left = ((row[index] ?? 0) + predictor) & 0xff;
-      row[index] = left;
+    for (let index = firstIndex, length = words.length; index < length; index += wordsPerPixel) {
+      const upper = upperWords[index] ?? 0;
+      let predictor: number;
+      if (filterType === up) predictor = upper;
+      else if (filterType === sub) predictor = left;
+      else if (filterType === average) predictor = (left & upper) + (((left ^ upper) >>> 1) & LOW_BITS);
+      else if (upper === upperLeft) predictor = left;
+      else predictor = left === upperLeft ? upper : predictPaeth(left, upper, upperLeft);
+      const delta = words[index] ?? 0;
+      // Adds byte by byte, with no carry from one byte into the next.
+      left =
+        delta === 0
+          ? predictor
+          : ((delta & LOW_BITS) + (predictor & LOW_BITS)) ^ ((delta ^ predictor) & ~LOW_BITS);
+      words[index] = left;
       upperLeft = upper;
     }
   }
 }
 
-function unfilterRow(
-  filterType: number,
-  row: Uint8Array,
-  previousRow: Uint8Array,
-  pixelLength: number,
-): void {
-  const { length } = row;
-  if (filterType === FILTER_TYPES.sub) {
-    for (let index = pixelLength; index < length; index += 1) {
-      row[index] = (row[index] ?? 0) + (row[index - pixelLength] ?? 0);
-    }
-  } else if (filterType === FILTER_TYPES.up) {
-    for (let index = 0; index < length; index += 1)
-      row[index] = (row[index] ?? 0) + (previousRow[index] ?? 0);
-  } else if (filterType === FILTER_TYPES.average) {
-    for (let index = 0; index < length; index += 1) {
-      const left = index < pixelLength ? 0 : (row[index - pixelLength] ?? 0);
-      row[index] = (row[index] ?? 0) + ((left + (previousRow[index] ?? 0)) >> 1);
-    }
-  } else if (filterType === FILTER_TYPES.paeth) {
-    unfilterPaeth(row, previousRow, pixelLength);
-  } else if (filterType !== FILTER_TYPES.none) {
-    throw createCorruptImageError(`PNG filterType=${filterType}`);
-  }
-}
-
-/** Yields the samples of each row of a non-interlaced PNG. A row is valid until the next one is requested. */
+/** Yields each row of a non-interlaced PNG with the one above it. Both are reused for later rows. */
 export function* readPngRows(
   source: ByteSource,
   chunks: PngChunk[],
-  { rowLength, pixelLength }: RowLayout,
-): Generator<Uint8Array> {
-  // A scanline is one filter type byte and the row.
-  let scanline = new Uint8Array(1 + rowLength);
-  let previousScanline = new Uint8Array(1 + rowLength);
+  layout: RowLayout,
+): Generator<{ row: PngRow; previousRow: PngRow }> {
+  let [row, previousRow] = [createRow(layout), createRow(layout)];
+  const wordsPerPixel = row.words.length / layout.widthPx;
+  // Each row is preceded by its filter type, which is undefined here until that byte has been read.
+  let filterType: number | undefined;
   let filledLength = 0;
   for (const bytes of inflateImageData(source, chunks)) {
     for (let offset = 0; offset < bytes.length;) {
-      const piece = bytes.subarray(offset, offset + scanline.length - filledLength);
-      scanline.set(piece, filledLength);
+      if (filterType === undefined) {
+        filterType = bytes[offset];
+        offset += 1;
+        continue;
+      }
+      const piece = bytes.subarray(offset, offset + row.bytes.length - filledLength);
+      row.bytes.set(piece, filledLength);
       offset += piece.length;
       filledLength += piece.length;
-      if (filledLength < scanline.length) break;
-      const row = scanline.subarray(1);
-      unfilterRow(scanline[0] ?? 0, row, previousScanline.subarray(1), pixelLength);
-      yield row;
-      [scanline, previousScanline, filledLength] = [previousScanline, scanline, 0];
+      if (filledLength < row.bytes.length) break;
+      unfilterRow(filterType, row, previousRow, wordsPerPixel);
+      yield { row, previousRow };
+      [row, previousRow, filterType, filledLength] = [previousRow, row, undefined, 0];
     }
   }
 }
