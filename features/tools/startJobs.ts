@@ -1,3 +1,6 @@
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { createJobStore } from './jobs/jobStore';
 
-export async function startJobs(_runtime: AppRuntime): Promise<void> {}
+export function startJobs(runtime: AppRuntime): Promise<void> {
+  return runtime.getStore(createJobStore).recoverJobs();
+}

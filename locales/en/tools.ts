@@ -178,7 +178,6 @@ export const tools = {
     empty: { one: 'Start with a file', other: 'Start with your files' },
     add: 'Add files',
     replace: 'Choose another file',
-    fileCount: { one: '%{count} file', other: '%{count} files' },
     remove: 'Remove %{name}',
     moveUp: 'Move %{name} up',
     moveDown: 'Move %{name} down',
@@ -295,7 +294,7 @@ export const tools = {
     maxSizeHint: 'Pictures are reduced only as much as needed. Text stays sharp.',
     invalidSize: 'Enter a size in KB, up to 2,00,000.',
   },
-  preview: { label: 'Preview of the first page', unavailable: 'No preview' },
+  preview: { label: 'Preview', unavailable: 'No preview' },
   position: {
     label: 'Position',
     topLeft: 'Top left',

@@ -180,7 +180,6 @@ export const tools: typeof english = {
     empty: { one: 'पहले फ़ाइल चुनें', other: 'पहले फ़ाइलें चुनें' },
     add: 'और फ़ाइलें चुनें',
     replace: 'दूसरी फ़ाइल चुनें',
-    fileCount: { one: '%{count} फ़ाइल', other: '%{count} फ़ाइलें' },
     remove: '%{name} हटाएँ',
     moveUp: '%{name} ऊपर ले जाएँ',
     moveDown: '%{name} नीचे ले जाएँ',
@@ -291,7 +290,7 @@ export const tools: typeof english = {
     maxSizeHint: 'तस्वीरें ज़रूरत भर ही छोटी की जाती हैं। लिखा हुआ साफ़ रहता है।',
     invalidSize: 'साइज़ KB में लिखें, 2,00,000 तक।',
   },
-  preview: { label: 'पहले पेज की झलक', unavailable: 'झलक उपलब्ध नहीं' },
+  preview: { label: 'झलक', unavailable: 'झलक उपलब्ध नहीं' },
   position: {
     label: 'जगह',
     topLeft: 'ऊपर बाएँ',

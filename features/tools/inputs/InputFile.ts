@@ -1,3 +1,4 @@
+import type { LibraryFile } from '@/features/library/libraryFile';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { ImageSize } from '@/services/interfaces/ImageCodec';
 import type { JobFailure } from '@/services/jobs/JobError';
@@ -29,4 +30,8 @@ export interface InputFile extends InputSource {
 
 export function isInputLocked(input: InputFile): boolean {
   return input.requiresPassword === true && input.password === undefined;
+}
+
+export function toInputSource({ name, uri }: LibraryFile): InputSource {
+  return { name, path: uri };
 }

@@ -1,6 +1,20 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
+import { useState, type ReactNode } from 'react';
+import type { ScreenProps } from '@/constants/routes';
+import { useRecord } from '@/hooks/useRecords';
+import { getTool } from '@/services/tools/toolCatalog';
+import { ToolWorkspace } from '../components/ToolWorkspace';
+import { jobCollection } from '../jobs/processingJob';
 
-export function ToolScreen(): ReactNode {
-  return <Screen title="Tool">{null}</Screen>;
+export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactNode {
+  const { toolId, fileIds, jobId, options = {} } = route.params;
+  // Startup has loaded every job. The first value is kept, because a retry replaces the record.
+  const [initialJob] = useState(useRecord(jobCollection, jobId).record);
+  return (
+    <ToolWorkspace
+      tool={getTool(toolId)}
+      initialFileIds={fileIds}
+      initialOptions={initialJob?.options ?? options}
+      initialJob={initialJob}
+    />
+  );
 }
