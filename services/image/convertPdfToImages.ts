@@ -8,7 +8,7 @@ import { withPdfDocument } from '@/services/pdf/reader/openPdfDocument';
 import { writePdf } from '@/services/pdf/writer/writePdf';
 import type { PdfToImagesOptions } from '@/services/tools/optionSchemas';
 import type { ToolContext, ToolOutput } from '@/services/tools/ToolDefinition';
-import { encodeSource, HIGH_QUALITY, openImageSource } from './encodeImage';
+import { encodeSource, getEditedSize, HIGH_QUALITY, openImageSource } from './encodeImage';
 import { getToolOutput } from './ImageJob';
 
 /** A square page of this size is a 64 MB bitmap, and Android's renderer does not survive a failed allocation. */
@@ -40,7 +40,7 @@ async function convertPage(
   const { outputFormat, dpi } = job.options;
   const renderedFormat = outputFormat === 'jpg' ? 'jpg' : 'png';
   const outputPath = job.createTemporaryPath(renderedFormat);
-  const imageSize = await pages
+  await pages
     .rasterizePage({
       pageIndex,
       dpi,
@@ -53,7 +53,8 @@ async function convertPage(
     });
   // Also detects the truncated file that Android leaves on a full disk.
   const source = await openImageSource(job, outputPath);
-  if (outputFormat === renderedFormat) return { path: outputPath, format: outputFormat, imageSize };
+  if (outputFormat === renderedFormat)
+    return { path: outputPath, format: outputFormat, imageSize: getEditedSize(source) };
   const image = await encodeSource(job, source, outputFormat, HIGH_QUALITY);
   job.services.fileStore.deletePath(outputPath);
   return getToolOutput(image);

@@ -22,7 +22,7 @@ import { isImageSegment } from './removeMetadata';
 /** The identifier is followed by the segment's sequence number and the segment count. */
 const ICC_SEGMENT_HEADER_LENGTH = ICC_PROFILE_PREFIX.length + 2;
 const ICC_COLOR_SPACE_OFFSET = 16;
-const CMYK_COMPONENT_COUNT = 4;
+const GRAY_AND_RGB_COMPONENT_COUNTS = [1, 3];
 const PALETTE_ENTRY_LENGTH = 3;
 
 export interface EmbeddedImage {
@@ -78,7 +78,8 @@ function getJpegColorSpace(
 /** Returns null for CMYK, whose inversion differs between readers, and for an uncommon encoding. */
 async function embedJpeg(request: EmbedRequest, source: ByteSource): Promise<PDFRef | null> {
   const header = readJpegHeader(source);
-  if (!header.hasCommonEncoding || header.componentCount === CMYK_COMPONENT_COUNT) return null;
+  if (!header.hasCommonEncoding || !GRAY_AND_RGB_COMPONENT_COUNTS.includes(header.componentCount))
+    return null;
   const allSegments = await readJpegSegments(source, request.job.checkpoint);
   const segments = allSegments.filter((segment) => isImageSegment(source, segment));
   const isProfile = ({ marker }: JpegSegment): boolean => marker === JPEG_MARKERS.iccProfile;
