@@ -42,16 +42,17 @@ async function hashBody({ services, checkpoint }: PdfJob, stream: PDFStream): Pr
   return hash;
 }
 
-/** Returns the groups of two or more streams with the same key. */
+/** Returns the groups of two or more streams with the same key. A stream without a key is in none. */
 async function groupStreams(
   { checkpoint }: PdfJob,
   streams: IndirectStream[],
-  getKey: (stream: PDFStream) => string | Promise<string>,
+  getKey: (stream: PDFStream) => string | undefined | Promise<string>,
 ): Promise<StreamGroup[]> {
   const groups = new Map<string, StreamGroup>();
   for (const indirectStream of streams) {
     await checkpoint.yieldIfDue();
     const key = await getKey(indirectStream.stream);
+    if (key === undefined) continue;
     const group = groups.get(key);
     if (group) group.push(indirectStream);
     else groups.set(key, [indirectStream]);
@@ -65,12 +66,10 @@ async function aliasDuplicates(
   pdf: PdfDocument,
   streams: IndirectStream[],
 ): Promise<Set<PDFRef>> {
-  const largeStreams = streams.filter(({ stream }) => getStreamBody(stream).length >= MIN_SHARED_LENGTH);
-  const sameLengthGroups = await groupStreams(
-    job,
-    largeStreams,
-    (stream) => `${getStreamBody(stream).length}`,
-  );
+  const sameLengthGroups = await groupStreams(job, streams, (stream) => {
+    const { length } = getStreamBody(stream);
+    return length >= MIN_SHARED_LENGTH ? `${length}` : undefined;
+  });
   const sameBodyGroups = await groupStreams(job, sameLengthGroups.flat(), (stream) => hashBody(job, stream));
   const serialization = createKeySerialization(pdf);
   const getDictKey = ({ dict }: PDFStream): string => serializeEntries(dict, serialization, PDFName.Length);
