@@ -30,9 +30,10 @@ export interface CheckInStore {
   readStreakOnDate(goal: Goal, date: CalendarDate): Promise<number>;
   /** Resolves to undefined when nothing was added, as for a habit that already has a check-in on `date`. */
   addCheckIn(goalId: string, date: CalendarDate, amount?: number): Promise<CheckInResult | undefined>;
-  removeCheckIn(checkIn: GoalCheckIn): Promise<void>;
+  /** Removes the check-ins of `date`, or only the one with `checkInId`. */
+  removeCheckIn(goalId: string, date: CalendarDate, checkInId?: string): Promise<void>;
   /** Recomputes the goal's derived fields, which a kill between two writes leaves behind its check-ins. */
-  refreshSummary(goalId: string): Promise<unknown>;
+  refreshSummary(goalId: string): Promise<void>;
 }
 
 export function createCheckInStore(runtime: AppRuntime): CheckInStore {
@@ -81,12 +82,21 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
     return { checkIn, goal, celebration: await recordCelebration(goal, date) };
   }
 
-  async function removeCheckIn({ id, goalId, date }: GoalCheckIn): Promise<void> {
+  async function removeCheckIn(goalId: string, date: CalendarDate, checkInId?: string): Promise<void> {
     await months.update(getCheckInKey(goalId, date), (month = []) => {
-      const remainingCheckIns = month.filter((checkIn) => checkIn.id !== id);
+      const remainingCheckIns = month.filter((checkIn) =>
+        checkInId === undefined ? checkIn.date !== date : checkIn.id !== checkInId,
+      );
       return remainingCheckIns.length > 0 ? remainingCheckIns : undefined;
     });
     await saveSummary(goalId);
+  }
+
+  async function refreshSummary(goalId: string): Promise<void> {
+    const keys = months.listKeys(`${goalId}/`);
+    await months.load(keys);
+    // The stored summary is then the better one, because it includes the unreadable month.
+    if (!keys.some((key) => months.isUnreadable(key))) await saveSummary(goalId);
   }
 
   return {
@@ -97,7 +107,7 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
     },
     addCheckIn: (goalId, date, amount = 1) =>
       enqueueTask(() => addCheckIn({ id: createId(), goalId, date, amount })),
-    removeCheckIn: (checkIn) => enqueueTask(() => removeCheckIn(checkIn)),
-    refreshSummary: (goalId) => enqueueTask(() => saveSummary(goalId)),
+    removeCheckIn: (goalId, date, checkInId) => enqueueTask(() => removeCheckIn(goalId, date, checkInId)),
+    refreshSummary: (goalId) => enqueueTask(() => refreshSummary(goalId)),
   };
 }

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '@/utils/calendarDate';
-import type { Goal, GoalCheckIn } from './goal';
+import { GOAL_TYPES, type Goal, type GoalCheckIn } from './goal';
 import { countStreakDays, findRunWithDate, findStreakRuns, getRunLength } from './streaks';
 
 /** The number of days, up to `lastCheckIn`, whose check-in dates a goal record holds. */
@@ -23,13 +23,34 @@ export function getStreakOnDate(goal: Goal, date: CalendarDate): number {
   return goal.type === 'habit' ? countStreakDays(goal.recentRuns, date) : 0;
 }
 
+/** Includes a check-in dated after `today`, which travel to the west leaves behind. */
+export function getCurrentStreak(goal: Goal, today: CalendarDate): number {
+  return getStreakOnDate(
+    goal,
+    goal.lastCheckIn !== null && goal.lastCheckIn > today ? goal.lastCheckIn : today,
+  );
+}
+
+/** Returns 100 only when the target is reached. */
+export function getTargetPercent({ currentValue, targetValue }: Goal): number {
+  if (targetValue === null) return 0;
+  return currentValue >= targetValue ? 100 : Math.min(99, Math.round((currentValue / targetValue) * 100));
+}
+
+/** Sorts habits, targets and milestones in that order, each oldest first, with achieved goals last. */
+export function sortGoals(goals: readonly Goal[]): Goal[] {
+  const getSortKey = (goal: Goal): string =>
+    `${Number(goal.achieved)}/${GOAL_TYPES.indexOf(goal.type)}/${goal.createdAt}/${goal.title}`;
+  return [...goals].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
 /** `date` must satisfy `isRecentDate`. */
 export function hasCheckInOnDate(goal: Goal, date: CalendarDate): boolean {
   return findRunWithDate(goal.recentRuns, date) !== undefined;
 }
 
 export function countActiveStreaks(goals: readonly Goal[], today: CalendarDate): number {
-  return goals.filter((goal) => !goal.archived && getStreakOnDate(goal, today) > 0).length;
+  return goals.filter((goal) => !goal.archived && getCurrentStreak(goal, today) > 0).length;
 }
 
 /** Amounts have at most two decimals. Summing hundredths keeps 0.7 + 0.1 from falling short of 0.8. */

@@ -1,6 +1,14 @@
 import { useToday } from '@/hooks/useNow';
 import { useRecord, useRecordKeys, useRecords } from '@/hooks/useRecords';
-import { filterGoalKeys, findGoalKeys, goalCollection, type Goal, type GoalGroup } from './goal';
+import {
+  checkInCollection,
+  type GoalCheckIn,
+  filterGoalKeys,
+  findGoalKeys,
+  goalCollection,
+  type Goal,
+  type GoalGroup,
+} from './goal';
 import { countActiveStreaks } from './goalRules';
 
 export function useGoals(group: GoalGroup): { goals: Goal[]; isLoading: boolean } {
@@ -9,11 +17,14 @@ export function useGoals(group: GoalGroup): { goals: Goal[]; isLoading: boolean 
   return { goals: records, isLoading };
 }
 
-export function useGoal(goalId: string | undefined): { goal: Goal | undefined; isLoading: boolean } {
+export function useGoal(goalId: string | undefined): ReturnType<typeof useRecord<Goal>> {
   const keys = useRecordKeys(goalCollection);
-  const key = goalId === undefined ? undefined : findGoalKeys(keys, goalId)[0];
-  const { record, isLoading } = useRecord(goalCollection, key);
-  return { goal: record, isLoading };
+  return useRecord(goalCollection, goalId === undefined ? undefined : findGoalKeys(keys, goalId)[0]);
+}
+
+/** Reads every month of the goal. */
+export function useCheckIns(goalId: string): GoalCheckIn[] {
+  return useRecords(checkInCollection, useRecordKeys(checkInCollection, `${goalId}/`)).records.flat();
 }
 
 export function useActiveStreakCount(): number {

@@ -26,7 +26,7 @@ export function getReminderTime(task: Pick<Task, 'dueAt' | 'reminderLeadMin' | '
   return new Date(Date.parse(task.dueAt) - task.reminderLeadMin * MS_PER_MINUTE);
 }
 
-export function getDueDate({ dueAt }: Task): CalendarDate | null {
+export function getDueDate({ dueAt }: Pick<Task, 'dueAt'>): CalendarDate | null {
   return dueAt === null ? null : toCalendarDate(new Date(dueAt));
 }
 
@@ -58,4 +58,14 @@ export function groupOpenTasks(tasks: readonly Task[], now: Date): TaskGroups {
     else groups.upcoming.push(task);
   }
   return groups;
+}
+
+export const TASK_FILTERS = ['today', 'upcoming', 'done'] as const;
+export type TaskFilter = (typeof TASK_FILTERS)[number];
+
+/** Returns the filter under which the task is listed. */
+export function getTaskFilter(task: Pick<Task, 'dueAt' | 'done'>, today: CalendarDate): TaskFilter {
+  if (task.done) return 'done';
+  const dueDate = getDueDate(task);
+  return dueDate !== null && dueDate <= today ? 'today' : 'upcoming';
 }

@@ -14,9 +14,7 @@ export function useTasksDueToday(): { tasks: Task[]; isLoading: boolean } {
   return { tasks: [...groups.overdue, ...groups.today], isLoading };
 }
 
-export function useTask(taskId: string | undefined): { task: Task | undefined; isLoading: boolean } {
+export function useTask(taskId: string | undefined): ReturnType<typeof useRecord<Task>> {
   const keys = useRecordKeys(taskCollection);
-  const key = taskId === undefined ? undefined : findTaskKeys(keys, taskId).at(-1);
-  const { record, isLoading } = useRecord(taskCollection, key);
-  return { task: record, isLoading };
+  return useRecord(taskCollection, taskId === undefined ? undefined : findTaskKeys(keys, taskId).at(-1));
 }

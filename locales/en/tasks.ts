@@ -25,6 +25,7 @@ export const tasks = {
     moved: 'Task moved',
   },
   empty: {
+    action: 'Plan a task',
     today: { title: 'Your day is clear', message: 'Tasks that are due today or overdue will be here.' },
     upcoming: {
       title: 'Nothing coming up',
@@ -39,12 +40,10 @@ export const tasks = {
     notePlaceholder: 'Details, if any',
     dueDate: 'Due date',
     dueTime: 'Due time',
-    nextWeek: 'Next week',
     reminder: 'Reminder',
   },
   leads: { none: 'No reminder', atDueTime: 'At due time', before: '%{duration} before' },
   reminder: {
-    needsDueDate: 'Pick a due date to get a reminder.',
     scheduled: 'Reminder: %{time}',
     passed: 'This reminder time has already passed, so no reminder will be sent.',
     moved: 'That falls in your quiet hours, so the reminder will arrive later: %{time}',

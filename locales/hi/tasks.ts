@@ -27,6 +27,7 @@ export const tasks: typeof english = {
     moved: 'काम की तारीख़ बदल दी गई',
   },
   empty: {
+    action: 'काम तय करें',
     today: { title: 'आज कुछ बाकी नहीं', message: 'आज के और पीछे छूटे हुए काम यहाँ दिखेंगे।' },
     upcoming: { title: 'आगे कोई काम नहीं', message: 'बाद के और बिना तारीख़ वाले काम यहाँ दिखेंगे।' },
     done: {
@@ -41,12 +42,10 @@ export const tasks: typeof english = {
     notePlaceholder: 'कोई ज़रूरी बात हो तो लिखें',
     dueDate: 'तारीख़',
     dueTime: 'समय',
-    nextWeek: 'अगले हफ़्ते',
     reminder: 'रिमाइंडर',
   },
   leads: { none: 'रिमाइंडर नहीं', atDueTime: 'ठीक समय पर', before: '%{duration} पहले' },
   reminder: {
-    needsDueDate: 'रिमाइंडर के लिए तारीख़ चुनें।',
     scheduled: 'रिमाइंडर: %{time}',
     passed: 'रिमाइंडर का समय निकल चुका है, इसलिए रिमाइंडर नहीं आएगा।',
     moved: 'यह शांत समय में पड़ता है, इसलिए रिमाइंडर बाद में आएगा: %{time}',

@@ -1,6 +1,124 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
+import { Card } from '@/components/Card';
+import { ChoiceChips } from '@/components/Chip';
+import { EditorScreen } from '@/components/EditorScreen';
+import { Field } from '@/components/Field';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
+import { RowGroup } from '@/components/RowGroup';
+import { showUndoToast } from '@/components/showUndoToast';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/Toast';
+import type { ScreenProps } from '@/constants/routes';
+import { useSettings } from '@/features/settings/settingsStore';
+import { useForm } from '@/hooks/useForm';
+import { useToday } from '@/hooks/useNow';
+import { useFeatureStore } from '@/hooks/useRuntime';
+import { useTranslation } from '@/hooks/useTranslation';
+import { DueFields } from '../components/DueFields';
+import { ReminderNote } from '../components/ReminderNote';
+import { formatReminderLead } from '../formatReminderLead';
+import { REMINDER_LEADS_MIN, type Task } from '../task';
+import { taskFormSchema, type TaskFormValues } from '../taskForm';
+import { getTaskFilter } from '../taskRules';
+import { createTaskStore } from '../taskStore';
+import { useTask } from '../useTasks';
 
-export function TaskEditorScreen(): ReactNode {
-  return <Screen title="TaskEditor">{null}</Screen>;
+export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactNode {
+  const taskId = route.params?.taskId;
+  const { record: task, ...recordState } = useTask(taskId);
+  if (taskId !== undefined && !task) return <MissingRecordScreen section="tasks" {...recordState} />;
+  return <TaskEditor key={taskId} task={task} />;
+}
+
+function TaskEditor({ task }: { task: Task | undefined }): ReactNode {
+  const translation = useTranslation();
+  const { t } = translation;
+  const store = useFeatureStore(createTaskStore);
+  const today = useToday();
+  const { defaultLeadMin } = useSettings();
+  const initialValues: TaskFormValues = {
+    title: task?.title ?? '',
+    note: task?.note ?? '',
+    dueAt: task?.dueAt ?? null,
+    // An undated task has no lead, so the default is ready for when it gets a date.
+    reminderLeadMin: task?.dueAt ? task.reminderLeadMin : defaultLeadMin,
+    done: task?.done ?? false,
+  };
+  const { values, errors, isDirty, setValues, validate } = useForm(taskFormSchema, initialValues);
+
+  async function saveTask(): Promise<boolean> {
+    const result = validate();
+    if (!result) return false;
+    const { done, ...fields } = result;
+    const draft = { ...fields, reminderLeadMin: fields.dueAt === null ? null : fields.reminderLeadMin };
+    if (task) {
+      await store.updateTask(task.id, draft);
+      await store.setTaskDone(task.id, done);
+    } else {
+      // Shown first, so that the message about a failed write replaces it.
+      const filter = t(`tasks.filters.${getTaskFilter(result, today)}`);
+      showToast({ tone: 'success', message: t('tasks.toasts.saved', { filter }) });
+      await store.addTask(draft);
+    }
+    return true;
+  }
+
+  function deleteTask(deletedTask: Task): void {
+    void store.deleteTask(deletedTask.id);
+    showUndoToast(t, 'tasks.toasts.deleted', () => store.saveTask(deletedTask));
+  }
+
+  return (
+    <EditorScreen
+      title={t(task ? 'tasks.editTask' : 'tasks.newTask')}
+      isDirty={isDirty}
+      onSave={saveTask}
+      onDelete={task && (() => deleteTask(task))}
+    >
+      <Card>
+        <TextField
+          label={t('tasks.fields.title')}
+          placeholder={t('tasks.fields.titlePlaceholder')}
+          autoFocus={!task}
+          value={values.title}
+          error={errors.title}
+          onChangeText={(title) => setValues({ title })}
+        />
+        <TextField
+          multiline
+          label={t('tasks.fields.note')}
+          placeholder={t('tasks.fields.notePlaceholder')}
+          value={values.note}
+          error={errors.note}
+          onChangeText={(note) => setValues({ note })}
+        />
+      </Card>
+      <Card>
+        <DueFields dueAt={values.dueAt} onChange={(dueAt) => setValues({ dueAt })} />
+        {values.dueAt !== null && (
+          <Field label={t('tasks.fields.reminder')}>
+            <ChoiceChips
+              choices={REMINDER_LEADS_MIN.map((value) => ({
+                value,
+                label: formatReminderLead(translation, value),
+              }))}
+              value={values.reminderLeadMin}
+              onChange={(reminderLeadMin) => setValues({ reminderLeadMin })}
+            />
+            <ReminderNote task={values} />
+          </Field>
+        )}
+      </Card>
+      {task && (
+        <RowGroup>
+          <SwitchRow
+            title={t('tasks.markDone')}
+            isOn={values.done}
+            onChange={(done) => setValues({ done })}
+          />
+        </RowGroup>
+      )}
+    </EditorScreen>
+  );
 }

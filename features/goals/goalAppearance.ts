@@ -1,0 +1,28 @@
+import type { IconName } from '@/constants/icons';
+import { palette } from '@/constants/theme';
+import type { Translation } from '@/hooks/useTranslation';
+import type { Goal, GoalType } from './goal';
+
+export const GOAL_APPEARANCE: Record<GoalType, { icon: IconName; accent: string }> = {
+  habit: { icon: 'fire', accent: palette.orange },
+  target: { icon: 'bullseye-arrow', accent: palette.green },
+  milestone: { icon: 'flag-outline', accent: palette.violet },
+};
+
+/** Such as "Habit · Long term". */
+export function formatGoalKind({ t }: Translation, { type, term }: Goal): string {
+  return `${t(`goals.types.${type}`)} · ${t(`goals.terms.${term}`)}`;
+}
+
+/** Such as "600 pages". A currency sign goes before the number. */
+export function formatAmount({ formatNumber }: Translation, amount: number, unit: string): string {
+  return /^[₹$€£]$/.test(unit) ? unit + formatNumber(amount) : `${formatNumber(amount)} ${unit}`.trim();
+}
+
+/** Such as "410 of 600 pages". */
+export function formatTargetProgress(translation: Translation, goal: Goal): string {
+  return translation.t('goals.progressOf', {
+    current: translation.formatNumber(goal.currentValue),
+    target: formatAmount(translation, goal.targetValue ?? 0, goal.unit),
+  });
+}
