@@ -1,1 +1,3 @@
-export const planner = {};
+import { plannerPresets } from './plannerPresets';
+
+export const planner = { presets: plannerPresets };

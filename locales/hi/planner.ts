@@ -1,3 +1,4 @@
+import { plannerPresets } from './plannerPresets';
 import type { planner as english } from '../en/planner';
 
-export const planner: typeof english = {};
+export const planner: typeof english = { presets: plannerPresets };
