@@ -7,6 +7,7 @@ import { createId } from '@/utils/createId';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN, type FocusSession } from './focusSession';
 
 const FOCUS_MIN_WITHOUT_BLOCK = 25;
+const STEP_MIN = 5;
 
 /** Returns the remaining length of a block in progress, otherwise its full length, within the limits. */
 export function getDefaultFocusMin(
@@ -17,6 +18,12 @@ export function getDefaultFocusMin(
   const minuteOfDay = getMinuteOfDay(now);
   const isCurrent = block.date === toCalendarDate(now) && isInProgress(block, minuteOfDay);
   return clamp(block.endMin - (isCurrent ? minuteOfDay : block.startMin), MIN_FOCUS_MIN, MAX_FOCUS_MIN);
+}
+
+/** Returns the next multiple of five minutes in `direction`, within the limits. */
+export function stepFocusMin(plannedMin: number, direction: 1 | -1): number {
+  const stepCount = direction > 0 ? Math.floor(plannedMin / STEP_MIN) : Math.ceil(plannedMin / STEP_MIN);
+  return clamp((stepCount + direction) * STEP_MIN, MIN_FOCUS_MIN, MAX_FOCUS_MIN);
 }
 
 export function createSession(

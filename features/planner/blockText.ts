@@ -1,6 +1,8 @@
+import type { Translation } from '@/hooks/useTranslation';
 import { plannerPresets } from '@/locales/en/plannerPresets';
 import type { Translate } from '@/locales/translate';
-import type { Block, ChecklistItem } from './block';
+import type { Block, ChecklistItem, TimeRange } from './block';
+import { formatPercent, type Completion } from './completion';
 
 function isKeyOf<Table extends object>(table: Table, key: string | null): key is keyof Table & string {
   return key !== null && Object.keys(table).includes(key);
@@ -16,4 +18,14 @@ export function getItemText(
   t: Translate,
 ): string {
   return isKeyOf(plannerPresets.items, textKey) ? t(`planner.presets.items.${textKey}`) : text;
+}
+
+/** Returns a range with the part of the day, such as "9:00 AM to 10:00 AM". */
+export function describeTimeRange({ startMin, endMin }: TimeRange, { t, formatTime }: Translation): string {
+  return t('planner.block.timeRange', { start: formatTime(startMin), end: formatTime(endMin) });
+}
+
+export function describeCompletion({ doneCount, blockCount, percent }: Completion, t: Translate): string {
+  if (percent === null) return t('planner.day.noBlocks');
+  return t('planner.day.progress', { doneCount, blockCount, percent: formatPercent(percent) });
 }

@@ -7,12 +7,20 @@ import { sortByTime, withDone, withItemChecked } from './blockRules';
 export type DayChangeResult = 'changed' | 'dayFull' | 'unreadable';
 export type BlockReference = Pick<Block, 'date' | 'id'>;
 
+export interface BlockEdit {
+  block: Block;
+  /** The part after midnight of a block that was split. */
+  nextDayBlock?: Block;
+}
+
 export interface PlannerStore {
   readBlocks(date: CalendarDate): Promise<Block[]>;
   /** Replaces a day's blocks with the result of `getNextBlocks`, in one write. */
   updateBlocks(date: CalendarDate, getNextBlocks: (blocks: Block[]) => Block[]): Promise<DayChangeResult>;
   /** Adds the block to its date, or replaces the block there that has its id. */
   saveBlock(block: Block): Promise<DayChangeResult>;
+  /** Saves every part of an edit or none. `storedBlock` is removed when the block moved to another date. */
+  saveEdit(edit: BlockEdit, storedBlock?: BlockReference): Promise<DayChangeResult>;
   deleteBlock(block: BlockReference): Promise<DayChangeResult>;
   setBlockDone(block: BlockReference, done: boolean): Promise<DayChangeResult>;
   setItemChecked(block: BlockReference, itemId: string, checked: boolean): Promise<DayChangeResult>;
@@ -38,16 +46,30 @@ export function createPlannerStore({ repository, services: { clock } }: AppRunti
   ): Promise<DayChangeResult> =>
     updateBlocks(date, (blocks) => blocks.map((block) => (block.id === id ? getNextBlock(block) : block)));
 
+  const saveBlock: PlannerStore['saveBlock'] = (savedBlock) =>
+    updateBlocks(savedBlock.date, (blocks) =>
+      blocks.some(({ id }) => id === savedBlock.id)
+        ? blocks.map((block) => (block.id === savedBlock.id ? savedBlock : block))
+        : [...blocks, savedBlock],
+    );
+
+  const deleteBlock: PlannerStore['deleteBlock'] = ({ date, id }) =>
+    updateBlocks(date, (blocks) => blocks.filter((block) => block.id !== id));
+
   return {
     readBlocks: async (date) => (await days.read(date))?.blocks ?? [],
     updateBlocks,
-    saveBlock: (savedBlock) =>
-      updateBlocks(savedBlock.date, (blocks) =>
-        blocks.some(({ id }) => id === savedBlock.id)
-          ? blocks.map((block) => (block.id === savedBlock.id ? savedBlock : block))
-          : [...blocks, savedBlock],
-      ),
-    deleteBlock: ({ date, id }) => updateBlocks(date, (blocks) => blocks.filter((block) => block.id !== id)),
+    saveBlock,
+    async saveEdit({ block, nextDayBlock }, storedBlock) {
+      const nextDayResult = nextDayBlock ? await saveBlock(nextDayBlock) : 'changed';
+      if (nextDayResult !== 'changed') return nextDayResult;
+      const result = await saveBlock(block);
+      if (result !== 'changed' && nextDayBlock) await deleteBlock(nextDayBlock);
+      if (result === 'changed' && storedBlock && storedBlock.date !== block.date)
+        await deleteBlock(storedBlock);
+      return result;
+    },
+    deleteBlock,
     setBlockDone: (reference, done) =>
       updateBlock(reference, (block) => withDone(block, done, clock.getNow())),
     setItemChecked: (reference, itemId, checked) =>

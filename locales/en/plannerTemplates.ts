@@ -1,0 +1,17 @@
+export const plannerTemplates = {
+  title: 'Templates',
+  own: 'Your templates',
+  builtIn: 'Ready-made days',
+  apply: 'Apply',
+  applied: 'Applied %{name}',
+  conflictTitle: { one: 'This day already has 1 block', other: 'This day already has %{count} blocks' },
+  conflictMessage: 'Merge keeps your plan and adds the template. Replace removes your plan first.',
+  merge: 'Merge',
+  replace: 'Replace',
+  saveDay: 'Save day as template',
+  name: 'Template name',
+  nameRequired: 'Give this template a name.',
+  saved: 'Saved %{name}',
+  deleted: 'Deleted %{name}',
+  optionsOf: 'Options for %{name}',
+};
