@@ -18,12 +18,22 @@ interface Authentication {
   isPasswordCorrect: boolean;
 }
 
+function tryKeyLengths(
+  { keyLengths }: SecuritySettings,
+  getFileKey: (keyLength: number) => Uint8Array | null,
+): Uint8Array | null {
+  return keyLengths.map(getFileKey).find(Boolean) ?? null;
+}
+
 async function getUserFileKey(
   { pdfCrypto, checkpoint, settings }: AuthenticationContext,
   password: Uint8Array,
 ): Promise<Uint8Array | null> {
   const { revision, userHash, userEncryptedKey } = settings;
-  if (revision < FIRST_SHA_REVISION) return getMd5UserFileKey(pdfCrypto, settings, password);
+  if (revision < FIRST_SHA_REVISION)
+    return tryKeyLengths(settings, (keyLength) =>
+      getMd5UserFileKey(pdfCrypto, { ...settings, keyLength }, password),
+    );
   return unwrapFileKey(
     { pdfCrypto, checkpoint, revision, password, userHash: new Uint8Array(0) },
     { hash: userHash, encryptedFileKey: userEncryptedKey },
@@ -35,7 +45,10 @@ async function getOwnerFileKey(
   password: Uint8Array,
 ): Promise<Uint8Array | null> {
   const { revision, userHash, ownerHash, ownerEncryptedKey } = settings;
-  if (revision < FIRST_SHA_REVISION) return getMd5OwnerFileKey(pdfCrypto, settings, password);
+  if (revision < FIRST_SHA_REVISION)
+    return tryKeyLengths(settings, (keyLength) =>
+      getMd5OwnerFileKey(pdfCrypto, { ...settings, keyLength }, password),
+    );
   return unwrapFileKey(
     { pdfCrypto, checkpoint, revision, password, userHash: userHash.subarray(0, PASSWORD_HASH_LENGTH) },
     { hash: ownerHash, encryptedFileKey: ownerEncryptedKey },

@@ -1,9 +1,8 @@
-import { mergeUint8Arrays } from 'pdf-lib/cjs';
+import { concatenateChunks } from '../streams/StreamBody';
 
 /** Returns the only non-empty part itself, so that large chunks are not copied. */
 export function concatBytes(...parts: Uint8Array[]): Uint8Array {
-  const filledParts = parts.filter((part) => part.length > 0);
-  return filledParts.length === 1 && filledParts[0] ? filledParts[0] : mergeUint8Arrays(filledParts);
+  return concatenateChunks(parts.filter((part) => part.length > 0));
 }
 
 export function startsWithBytes(bytes: Uint8Array, prefix: Uint8Array): boolean {

@@ -13,11 +13,18 @@ const REHASH_COUNT = 50;
 const RC4_ROUND_COUNT = 20;
 const MD5_LENGTH = 16;
 
+type Md5Settings = SecuritySettings & { keyLength: number };
+
+/** Truncates `bytes`, or appends zeros. */
+function resizeBytes(bytes: Uint8Array, length: number): Uint8Array {
+  return concatBytes(bytes, new Uint8Array(length)).subarray(0, length);
+}
+
 function padPassword(password: Uint8Array): Uint8Array {
   return concatBytes(password, PASSWORD_PADDING).subarray(0, PADDED_PASSWORD_LENGTH);
 }
 
-function deriveKey(pdfCrypto: PdfCrypto, settings: SecuritySettings, seed: Uint8Array): Uint8Array {
+function deriveKey(pdfCrypto: PdfCrypto, settings: Md5Settings, seed: Uint8Array): Uint8Array {
   const computeKey = (bytes: Uint8Array): Uint8Array =>
     pdfCrypto.computeHash('md5', bytes).subarray(0, settings.keyLength);
   let key = computeKey(seed);
@@ -26,7 +33,7 @@ function deriveKey(pdfCrypto: PdfCrypto, settings: SecuritySettings, seed: Uint8
 }
 
 /** Each round XORs a key stream onto the data, so the same call encrypts and decrypts. */
-function applyRc4Rounds(settings: SecuritySettings, key: Uint8Array, bytes: Uint8Array): Uint8Array {
+function applyRc4Rounds(settings: Md5Settings, key: Uint8Array, bytes: Uint8Array): Uint8Array {
   const roundCount = settings.revision >= 3 ? RC4_ROUND_COUNT : 1;
   let result = bytes;
   for (let round = 0; round < roundCount; round += 1) {
@@ -38,13 +45,13 @@ function applyRc4Rounds(settings: SecuritySettings, key: Uint8Array, bytes: Uint
 /** Returns null when `password` is not the user password. */
 export function getMd5UserFileKey(
   pdfCrypto: PdfCrypto,
-  settings: SecuritySettings,
+  settings: Md5Settings,
   password: Uint8Array,
 ): Uint8Array | null {
   const { revision, ownerHash, userHash, permissions, fileId, isMetadataEncrypted } = settings;
   const seed = concatBytes(
     padPassword(password),
-    ownerHash.subarray(0, PADDED_PASSWORD_LENGTH),
+    resizeBytes(ownerHash, PADDED_PASSWORD_LENGTH),
     encodeLittleEndian(permissions, 4),
     fileId,
     encodeLittleEndian(-1, isMetadataEncrypted ? 0 : 4),
@@ -53,13 +60,15 @@ export function getMd5UserFileKey(
   const plainHash =
     revision >= 3 ? pdfCrypto.computeHash('md5', concatBytes(PASSWORD_PADDING, fileId)) : PASSWORD_PADDING;
   const expectedHash = applyRc4Rounds(settings, fileKey, plainHash).subarray(0, MD5_LENGTH);
-  return startsWithBytes(userHash, expectedHash) ? fileKey : null;
+  if (!startsWithBytes(userHash, expectedHash)) return null;
+  // Producers that use a short key with crypt filters extend it to 128 bits.
+  return revision === 4 ? resizeBytes(fileKey, MD5_LENGTH) : fileKey;
 }
 
 /** Returns null when `password` is not the owner password. /O holds the user password, encrypted with it. */
 export function getMd5OwnerFileKey(
   pdfCrypto: PdfCrypto,
-  settings: SecuritySettings,
+  settings: Md5Settings,
   password: Uint8Array,
 ): Uint8Array | null {
   const ownerKey = deriveKey(pdfCrypto, settings, padPassword(password));

@@ -1,6 +1,6 @@
-import { PDFBool, PDFHexString, PDFString, type PDFDict } from 'pdf-lib/cjs';
+import { PDFBool, type PDFDict } from 'pdf-lib/cjs';
 import { JobError } from '@/services/jobs/JobError';
-import { getDict, getName, getNumber, getValue } from '../objects';
+import { getDict, getName, getNumber, getValue, isString } from '../objects';
 import { getStringBytes } from '../strings';
 import { FILE_KEY_LENGTH, FIRST_SHA_REVISION, PASSWORD_HASH_LENGTH } from './shaFileKey';
 
@@ -8,8 +8,8 @@ export type CryptMethod = 'none' | 'rc4' | 'aes128' | 'aes256';
 
 export interface SecuritySettings {
   revision: number;
-  /** In bytes; used up to revision 4. */
-  keyLength: number;
+  /** The possible lengths of the file key in bytes, up to revision 4. */
+  keyLengths: number[];
   permissions: number;
   fileId: Uint8Array;
   isMetadataEncrypted: boolean;
@@ -24,8 +24,8 @@ export interface SecuritySettings {
 }
 
 const FIRST_CRYPT_FILTER_VERSION = 4;
-const MIN_KEY_BITS = 40;
-const MAX_KEY_BITS = 128;
+const MIN_KEY_LENGTH = 5;
+const MAX_KEY_LENGTH = 16;
 const MIN_MD5_HASH_LENGTH = 16;
 const CRYPT_METHODS = new Map<string, CryptMethod>([
   ['None', 'none'],
@@ -36,21 +36,21 @@ const CRYPT_METHODS = new Map<string, CryptMethod>([
 
 function getBytes(encryptDict: PDFDict, key: string, minLength: number): Uint8Array {
   const value = getValue(encryptDict, key);
-  const isString = value instanceof PDFString || value instanceof PDFHexString;
-  const bytes = isString ? getStringBytes(value) : new Uint8Array(0);
+  const bytes = isString(value) ? getStringBytes(value) : new Uint8Array(0);
   if (bytes.length < minLength) {
     throw new JobError('corruptFile', `/Encrypt /${key} has length=${bytes.length}, expected ${minLength}`);
   }
   return bytes;
 }
 
-function getKeyLength(encryptDict: PDFDict, version: number): number {
-  if (version <= 1) return MIN_KEY_BITS / 8;
-  if (version >= FIRST_CRYPT_FILTER_VERSION) return MAX_KEY_BITS / 8;
-  const length = getNumber(encryptDict, 'Length') ?? MIN_KEY_BITS;
+/** /Length is often missing or contradicts the crypt filter, so the two common lengths are tried as well. */
+function getKeyLengths(encryptDict: PDFDict, version: number): number[] {
+  if (version <= 1) return [MIN_KEY_LENGTH];
+  const length = getNumber(encryptDict, 'Length');
+  if (length === undefined) return [MAX_KEY_LENGTH, MIN_KEY_LENGTH];
   // Some producers state bytes where the standard asks for bits.
-  const keyBits = length < MIN_KEY_BITS ? length * 8 : length;
-  return Math.floor(Math.max(MIN_KEY_BITS, Math.min(keyBits, MAX_KEY_BITS)) / 8);
+  const byteCount = Math.floor(length > MAX_KEY_LENGTH ? length / 8 : length);
+  return [...new Set([Math.max(MIN_KEY_LENGTH, Math.min(byteCount, MAX_KEY_LENGTH)), MAX_KEY_LENGTH])];
 }
 
 /** Returns the method of the crypt filter `filterName`, which is /Identity by default. */
@@ -78,7 +78,7 @@ export function parseEncryptDict(encryptDict: PDFDict, fileId: Uint8Array): Secu
   const streamFilterName = getName(encryptDict, 'StmF');
   return {
     revision,
-    keyLength: getKeyLength(encryptDict, version),
+    keyLengths: getKeyLengths(encryptDict, version),
     permissions: getNumber(encryptDict, 'P') ?? 0,
     fileId,
     isMetadataEncrypted:

@@ -1,6 +1,6 @@
-import { PDFDict, type PDFName, type PDFRef } from 'pdf-lib/cjs';
+import { PDFDict, PDFStream, type PDFName, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
 import type { ToolContext, ToolOutput } from '@/services/tools/ToolDefinition';
-import { getDict, getOneOrMany, setEntry, toName } from '../objects';
+import { getDict, getOneOrMany, resolveObject, setEntry, toName } from '../objects';
 import { getInheritedValue, getPages } from '../pageTree';
 import type { PdfDocument } from '../PdfDocument';
 import { savePdfOutput } from '../savePdfOutput';
@@ -36,6 +36,13 @@ function getResourceDict(page: PDFDict, category: string): PDFDict {
   const dict = PDFDict.withContext(page.context);
   setEntry(resources, category, dict);
   return dict;
+}
+
+/** Leaves out dangling references, because Poppler draws nothing for an array with an item that is no stream. */
+function getContentRefs(page: PDFDict): PDFObject[] {
+  return getOneOrMany(page, 'Contents').filter(
+    (item) => resolveObject(page.context, item) instanceof PDFStream,
+  );
 }
 
 /** Pages may share `dict`, and an earlier run may have left a stamp in it. */
@@ -75,11 +82,7 @@ export async function stampPages(
       'EMC',
       RESTORE_OPERATORS.afterStamp,
     ].join('\n');
-    const contents = [
-      getContentRef(SAVE_OPERATORS),
-      ...getOneOrMany(dict, 'Contents'),
-      getContentRef(stampContent),
-    ];
+    const contents = [getContentRef(SAVE_OPERATORS), ...getContentRefs(dict), getContentRef(stampContent)];
     setEntry(dict, 'Contents', context.obj(contents));
     if (checkpoint.isDue()) await checkpoint.yieldIfDue();
   }

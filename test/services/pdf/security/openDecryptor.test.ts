@@ -96,6 +96,10 @@ it('accepts /Length in bytes', async () => {
   );
 });
 
+it.each(['', '/Length 40'])('finds a 128-bit key when the dictionary has %j', async (entry) => {
+  expect(await decryptStream(editDict(VECTORS.revision3, '/Length 128', entry), 'user')).toEqual(DECRYPTED);
+});
+
 it('ignores an end-of-line marker after the last AES block', async () => {
   const vector = { ...VECTORS.revision4Aes, ciphertext: `${VECTORS.revision4Aes.ciphertext}0d0a` };
   expect(await decryptStream(vector, 'user')).toEqual(DECRYPTED);

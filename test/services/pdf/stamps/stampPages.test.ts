@@ -147,6 +147,14 @@ describe('addPageNumbers', () => {
     expect(await readPageTexts(bytes)).toEqual(['9', '10', '11']);
   });
 
+  it('writes only streams into /Contents when the page referred to a missing object', async () => {
+    const input = await buildPdf((pdf) =>
+      pdf.addPage().node.set(pdf.context.obj('Contents'), pdf.context.nextRef()),
+    );
+    const { bytes } = await getOutput('addPageNumbers', input);
+    expect(bytes.toString('latin1')).toMatch(/\/Contents ?\[\d+ 0 R \d+ 0 R\]/);
+  });
+
   it('numbers a page that has neither contents nor resources', async () => {
     const input = await buildPdf((pdf) => pdf.addPage().node.delete(pdf.context.obj('Resources')));
     expect(await readPageTexts((await getOutput('addPageNumbers', input)).bytes)).toEqual(['1']);
