@@ -20,6 +20,8 @@ export interface PdfDocument {
   readonly catalog: PDFDict;
   /** The version in the file header, such as 1.7. */
   readonly version: number;
+  /** True when the file would grow noticeably if it were written without object streams. */
+  readonly needsObjectStreams: boolean;
   readonly isEncrypted: boolean;
   /** Defined only when the document cannot be opened without it. */
   readonly password: string | undefined;
@@ -30,5 +32,14 @@ export function createPdfDocument(store = new ObjectStore()): PdfDocument {
   const { context } = store;
   const catalog = context.obj({ Type: 'Catalog' });
   const trailer = context.obj({ Root: context.register(catalog) });
-  return { store, context, trailer, catalog, version: 1.7, isEncrypted: false, password: undefined };
+  return {
+    store,
+    context,
+    trailer,
+    catalog,
+    version: 1.7,
+    needsObjectStreams: false,
+    isEncrypted: false,
+    password: undefined,
+  };
 }

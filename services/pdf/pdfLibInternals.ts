@@ -1,4 +1,12 @@
-import { PDFContext, PDFNumber, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
+import {
+  PDFArray,
+  PDFContext,
+  PDFNumber,
+  type PDFDict,
+  type PDFName,
+  type PDFObject,
+  type PDFRef,
+} from 'pdf-lib/cjs';
 
 // Every use of pdf-lib's non-public members is in this file; package.json pins the version.
 
@@ -14,6 +22,39 @@ export function createContext(indirectObjects: IndirectObjects): PDFContext {
   const context = PDFContext.create();
   Reflect.set(context, 'indirectObjects', indirectObjects);
   return context;
+}
+
+/** The dictionary's own map. `entries()` copies it on every call. */
+export function getEntryMap(dict: PDFDict): ReadonlyMap<PDFName, PDFObject> {
+  return Reflect.get(dict, 'dict');
+}
+
+export interface ItemParser {
+  readonly context: PDFContext;
+  parseItems(text: string): PDFObject[];
+}
+
+const LAZY_ARRAY_PROTOTYPE: object = Object.create(PDFArray.prototype, {
+  array: {
+    get() {
+      this.items ??= this.itemParser.parseItems(this.text);
+      return this.items;
+    },
+  },
+});
+
+/** An array whose `text` is parsed when an item is first used. Most boxes and width tables never are. */
+export function createLazyArray(text: string, itemParser: ItemParser): PDFArray {
+  const array = Object.create(LAZY_ARRAY_PROTOTYPE);
+  array.context = itemParser.context;
+  array.itemParser = itemParser;
+  array.text = text;
+  return array;
+}
+
+/** Returns the text of a lazy array that has not been parsed. */
+export function getUnparsedText(array: PDFArray): string | undefined {
+  return Reflect.get(array, 'items') ? undefined : Reflect.get(array, 'text');
 }
 
 /** A number that is written exactly as `text`. `PDFNumber.of` turns a large real into an invalid integer. */

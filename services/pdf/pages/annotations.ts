@@ -1,7 +1,20 @@
 import { PDFNumber, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
-import { createArrayIfAny, getArray, getDict, getItems, getName, getNumber, resolveDict } from '../objects';
+import {
+  createArrayIfAny,
+  getArray,
+  getDict,
+  getEntry,
+  getItems,
+  getName,
+  getNumber,
+  resolveDict,
+} from '../objects';
 import type { Assembly } from './Assembly';
 import type { DestinationMapper } from './destinations';
+
+export function isAnnotation(dict: PDFDict): boolean {
+  return getEntry(dict, 'Rect') !== undefined && getEntry(dict, 'Subtype') !== undefined;
+}
 
 /** A link with a border is part of the page's appearance, so it stays even without its target. */
 function isInvisibleLink(annotation: PDFDict): boolean {
@@ -13,29 +26,25 @@ function isInvisibleLink(annotation: PDFDict): boolean {
   return width === 0;
 }
 
-/**
- * Remaps the annotations of the kept pages. Removes links to other pages, and the annotations
- * of those pages, to which form fields, replies and the structure tree also refer.
- */
+/** Collects and remaps the annotations of the kept pages, and removes links to other pages. */
 export async function copyAnnotations(assembly: Assembly, mapper: DestinationMapper): Promise<void> {
   const { context, edits, checkpoint } = assembly;
-  const keptEntries = new Set<PDFObject>();
+  const { annotations, keptPages } = mapper.source;
 
   function remapAnnotation(entry: PDFObject): boolean {
-    if (keptEntries.has(entry)) return true;
     const annotation = resolveDict(context, entry);
     if (!annotation) return false;
+    if (annotations.has(annotation)) return true;
     if (!mapper.remapTarget(annotation) && isInvisibleLink(annotation)) {
       edits.removeObject(entry);
       return false;
     }
     mapper.remapAdditionalActions(annotation);
-    mapper.source.annotations.add(annotation);
-    keptEntries.add(entry);
+    annotations.add(annotation);
     return true;
   }
 
-  for (const { dict } of mapper.source.keptPages) {
+  for (const { dict } of keptPages) {
     mapper.remapAdditionalActions(dict);
     const entries = getItems(dict, 'Annots');
     const liveEntries: PDFObject[] = [];
@@ -45,11 +54,5 @@ export async function copyAnnotations(assembly: Assembly, mapper: DestinationMap
     }
     if (liveEntries.length < entries.length)
       edits.setEntry(dict, 'Annots', createArrayIfAny(context, liveEntries));
-  }
-  for (const { dict } of mapper.source.removedPages) {
-    if (checkpoint.isDue()) await checkpoint.yieldIfDue();
-    for (const entry of getItems(dict, 'Annots')) {
-      if (!keptEntries.has(entry)) edits.removeObject(entry);
-    }
   }
 }

@@ -3,7 +3,7 @@ import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { addMissingEntries, getEntry, getName, setEntry } from '../objects';
 import { setPages } from '../pageTree';
 import { createPdfDocument, type PdfDocument } from '../PdfDocument';
-import { copyAnnotations } from './annotations';
+import { copyAnnotations, isAnnotation } from './annotations';
 import type { Assembly, PageSelection, Source } from './Assembly';
 import { copyNamedDestinations } from './destinations';
 import { copyNameTrees, updateDocumentEntries } from './documentEntries';
@@ -45,17 +45,23 @@ function createOutput(selections: [PageSelection, ...PageSelection[]]): PdfDocum
   return {
     ...output,
     version: Math.max(...pdfs.map((pdf) => pdf.version)),
+    needsObjectStreams: pdfs.some((pdf) => pdf.needsObjectStreams),
     password: pdfs.find((pdf) => pdf.password !== undefined)?.password,
   };
 }
 
-/** Stale links and private data can reach pages and structure elements that no other step has seen. */
+/** Replies, actions, stale links and private data can refer to the objects of a removed page. */
 function createExclusionTest(sources: Source[], keptElements: PDFDict[]): (dict: PDFDict) => boolean {
   const keptDicts = new Set([
-    ...sources.flatMap(({ keptPages }) => keptPages.map(({ dict }) => dict)),
+    ...sources.flatMap(({ keptPages, annotations }) => [
+      ...keptPages.map(({ dict }) => dict),
+      ...annotations,
+    ]),
     ...keptElements,
   ]);
-  return (dict) => !keptDicts.has(dict) && (getName(dict, 'Type') === 'Page' || isStructureElement(dict));
+  return (dict) =>
+    !keptDicts.has(dict) &&
+    (getName(dict, 'Type') === 'Page' || isAnnotation(dict) || isStructureElement(dict));
 }
 
 /**

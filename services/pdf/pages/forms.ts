@@ -39,8 +39,8 @@ function pruneFields({ context, edits }: Assembly, nodes: TreeNode[], annotation
     const kids = getItems(dict, 'Kids');
     const keptKids = kids.filter((kid) => resolveDict(context, kid));
     if (keptKids.length < kids.length) edits.setEntry(dict, 'Kids', context.obj(keptKids));
-    const hasLostPage = getEntry(dict, 'P') && !getValue(dict, 'P');
-    const isOrphan = kids.length > 0 ? keptKids.length === 0 : hasLostPage;
+    const isWidget = getEntry(dict, 'Rect') ?? getEntry(dict, 'P');
+    const isOrphan = kids.length > 0 ? keptKids.length === 0 : isWidget;
     if (isOrphan && !annotations.has(dict)) edits.removeObject(entry);
   }
 }

@@ -11,20 +11,35 @@ import {
   RESOURCE_TYPES,
 } from './resources';
 
+// Decoding the content of a page takes about this many times as long as listing its resources.
+const DECODING_COST_RATIO = 20;
+
+/** False when no removed page lists the resource, which then stays without proof that it is used. */
+type SharingTest = (entry: PDFObject) => boolean;
+
+async function createSharingTest(
+  assembly: Assembly,
+  { keptPages, removedPages }: Source,
+): Promise<SharingTest> {
+  if (keptPages.length * DECODING_COST_RATIO < removedPages.length) return () => true;
+  const sharedEntries = new Set((await listResources(assembly, removedPages)).map(({ entry }) => entry));
+  return (entry) => sharedEntries.has(entry);
+}
+
 /** Finds the resources that removed pages list and kept pages do not use. */
 class ResourcePruner {
   /** Pages and resources that the output draws. It grows while it is iterated. */
   readonly usedObjects = new Set<PDFObject>();
   private readonly assembly: Assembly;
-  private readonly sharedEntries: Set<PDFObject>;
+  private readonly mayBeShared: SharingTest;
   private readonly usedEntries = new Set<PDFObject>();
   /** For each table, the shared entries that no content is yet known to use. */
   private readonly unprovenEntries = new Map<PDFDict, Map<PDFName, PDFObject>>();
   private readonly contentNames = new Map<PDFObject, PDFName[]>();
 
-  constructor(assembly: Assembly, sharedEntries: Set<PDFObject>) {
+  constructor(assembly: Assembly, mayBeShared: SharingTest) {
     this.assembly = assembly;
-    this.sharedEntries = sharedEntries;
+    this.mayBeShared = mayBeShared;
   }
 
   markUsed(entry: PDFObject): void {
@@ -59,7 +74,7 @@ class ResourcePruner {
     let entries = this.unprovenEntries.get(table);
     if (!entries) {
       this.unprovenEntries.set(table, (entries = table.asMap()));
-      for (const entry of entries.values()) if (!this.sharedEntries.has(entry)) this.markUsed(entry);
+      for (const entry of entries.values()) if (!this.mayBeShared(entry)) this.markUsed(entry);
     }
     for (const [name, entry] of entries) {
       if (!this.usedEntries.has(entry)) return true;
@@ -111,8 +126,7 @@ function getAppearanceStreams(annotation: PDFDict): PDFStream[] {
 /** Pages often share one /Resources dictionary, which would carry the images of removed pages into the output. */
 export async function pruneResources(assembly: Assembly, source: Source): Promise<void> {
   const { checkpoint } = assembly;
-  const removedResources = await listResources(assembly, source.removedPages);
-  const pruner = new ResourcePruner(assembly, new Set(removedResources.map(({ entry }) => entry)));
+  const pruner = new ResourcePruner(assembly, await createSharingTest(assembly, source));
   for (const { dict } of source.keptPages) pruner.markUsed(dict);
   for (const annotation of source.annotations) {
     if (checkpoint.isDue()) await checkpoint.yieldIfDue();

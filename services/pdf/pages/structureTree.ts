@@ -8,12 +8,14 @@ import {
   getName,
   getNumber,
   getOneOrMany,
+  getOwnDict,
   getValue,
   resolveDict,
   resolveObject,
   setEntry,
 } from '../objects';
 import { buildTree, NAME_TREE, NUMBER_TREE, readTree } from '../trees';
+import { isAnnotation } from './annotations';
 import type { Assembly, Source } from './Assembly';
 import { listResources } from './resources';
 
@@ -84,10 +86,12 @@ async function pruneElements(
     if (kid instanceof PDFNumber) return isPageKept(getEntry(parent, 'Pg'));
     const dict = resolveDict(context, kid);
     if (!dict) return false;
-    if (getEntry(dict, 'Obj')) return getValue(dict, 'Obj') !== undefined && isPageKept(getEntry(dict, 'Pg'));
-    if (getEntry(dict, 'MCID')) return isPageKept(getEntry(dict, 'Pg') ?? getEntry(parent, 'Pg'));
+    const object = getOwnDict(getValue(dict, 'Obj'));
+    if (object && isAnnotation(object)) return source.annotations.has(object);
+    if (object || getEntry(dict, 'MCID')) return isPageKept(getEntry(dict, 'Pg') ?? getEntry(parent, 'Pg'));
     // An empty cell has no content to find it by, but it keeps the columns of its row aligned.
-    const isEmptyCell = getName(parent, 'S') === 'TR' && getOneOrMany(dict, 'K').length === 0;
+    const isEmptyCell =
+      getName(parent, 'S') === 'TR' && !!getName(dict, 'S') && getOneOrMany(dict, 'K').length === 0;
     if (isEmptyCell) elements.set(kid, dict);
     return isEmptyCell;
   }

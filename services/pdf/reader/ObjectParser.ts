@@ -7,17 +7,15 @@ import {
   PDFNull,
   PDFNumber,
   PDFString,
-  type PDFContext,
   type PDFObject,
   type PDFRef,
 } from 'pdf-lib/cjs';
 import { createCorruptFileError } from '../errors';
 import { MAX_NESTING_DEPTH } from '../limits';
-import { createNumberFromText } from '../pdfLibInternals';
+import { createLazyArray, createNumberFromText, type ItemParser } from '../pdfLibInternals';
 
 /** What a parser needs from the file that its text comes from. */
-export interface ParserScope {
-  readonly context: PDFContext;
+export interface ParserScope extends ItemParser {
   getRef(objectNumber: number): PDFRef;
 }
 
@@ -25,7 +23,7 @@ export const NAME_PATTERN_SOURCE = String.raw`\/[^\0\t\n\f\r ()<>[\]{}/%]*`;
 
 // One native match per token is several times faster than a loop over characters in an interpreter.
 const TOKEN_PATTERN = new RegExp(
-  String.raw`[\0\t\n\f\r ]*(${NAME_PATTERN_SOURCE}|\d+\s+\d+\s+R|[-+.\d]+|<<|>>|[a-zA-Z]+|%[^\r\n]*|[^]|$)`,
+  String.raw`[\0\t\n\f\r ]*(${NAME_PATTERN_SOURCE}|\d+\s+\d+\s+R|[-+.\d]+|<<|>>|\[[-+.\dR \r\n]*\]|[a-zA-Z]+|%[^\r\n]*|[^]|$)`,
   'y',
 );
 const STRING_DELIMITER_PATTERN = /[()\\]/g;
@@ -82,11 +80,17 @@ export class ObjectParser {
     return this.parseValue(this.readToken(), 0) ?? PDFNull;
   }
 
+  /** Parses values up to the closing bracket of an array. */
+  parseItems(): PDFObject[] {
+    return this.parseArray(1).asArray();
+  }
+
   private parseValue(token: string, depth: number): PDFObject | undefined {
     let object = objectsByToken.get(token);
     if (object) return object;
     if (token === '<<') return this.parseDict(depth + 1);
-    if (token === '[') return this.parseArray(depth + 1);
+    if (token[0] === '[')
+      return token === '[' ? this.parseArray(depth + 1) : createLazyArray(token, this.scope);
     if (token === '(') return this.parseLiteralString();
     if (token === '<') return this.parseHexString();
     if (token[token.length - 1] === 'R' && token[0] !== '/') {

@@ -7,7 +7,7 @@ import type { ObjectLocation } from './CrossReference';
 import { decryptStrings } from './decryptStrings';
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, StreamRange } from './indirectObject';
-import type { ParserScope } from './ObjectParser';
+import { ObjectParser, type ParserScope } from './ObjectParser';
 import { ObjectStream } from './ObjectStream';
 import { scanFile } from './scanFile';
 import { LazyStream } from '../streams/LazyStream';
@@ -39,6 +39,10 @@ export class PdfFile implements ObjectSource, ParserScope {
     let ref = this.refs.get(objectNumber);
     if (!ref) this.refs.set(objectNumber, (ref = this.store.createRef(this, objectNumber)));
     return ref;
+  }
+
+  parseItems(arrayText: string): PDFObject[] {
+    return new ObjectParser(arrayText, 1, this).parseItems();
   }
 
   readObject(objectNumber: number): PDFObject | undefined {

@@ -7,7 +7,7 @@ import type { FileSource } from './FileSource';
 import { ObjectParser, type ParserScope } from './ObjectParser';
 import type { ByteRange } from '../streams/StreamBody';
 
-const INITIAL_WINDOW_LENGTH = 384;
+const INITIAL_WINDOW_LENGTH = 256;
 // The keyword after an object, with its line break, must be inside the window too.
 const WINDOW_MARGIN = 8;
 const OBJECT_HEADER_PATTERN = /^[\0\s]*(\d+)\s+(\d+)\s*obj/;

@@ -13,6 +13,10 @@ import { PdfFile } from './PdfFile';
 import { readCrossReference } from './readCrossReference';
 import { scanFile, type FileScan } from './scanFile';
 
+// Deflating is slow, so object streams are rewritten only when they save more than this share of the file.
+const MAX_GROWTH_RATIO = 0.15;
+const TYPICAL_OBJECT_LENGTH = 150;
+
 export interface PdfInput {
   path: FilePath;
   password?: string;
@@ -88,6 +92,14 @@ async function loadDamagedFile(job: PdfJob, file: PdfFile, password?: string): P
   return { file, lastSection: undefined, trailer, catalog: getCatalog(trailer) };
 }
 
+function countPackedObjects({ locations }: PdfFile): number {
+  let objectCount = 0;
+  locations.forEach(({ kind }) => {
+    if (kind === 'objectStream') objectCount += 1;
+  });
+  return objectCount;
+}
+
 /** Reads only the cross-reference data and the catalog. Documents that share a `store` can be combined. */
 export async function openPdfDocument(
   job: PdfJob,
@@ -109,6 +121,8 @@ export async function openPdfDocument(
       store,
       context: store.context,
       version: source.version,
+      needsObjectStreams:
+        countPackedObjects(loaded.file) * TYPICAL_OBJECT_LENGTH > source.length * MAX_GROWTH_RATIO,
       isEncrypted: decryptor !== undefined,
       password: decryptor?.requiresPassword ? input.password : undefined,
       isPasswordCorrect: decryptor?.isPasswordCorrect ?? true,

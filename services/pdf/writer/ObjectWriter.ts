@@ -64,7 +64,7 @@ export class ObjectWriter {
       this.setRow({ objectNumber, type: 2, offsetOrStreamNumber: streamNumber, generationOrIndex: index });
     });
     const entries = `/Type/ObjStm/N ${memberNumbers.length}/First ${memberIndexText.length}/Filter/FlateDecode`;
-    const bytes = zlibSync(encodeLatin1(memberIndexText + memberText), { level: 3 });
+    const bytes = zlibSync(encodeLatin1(memberIndexText + memberText), { level: 1 });
     await this.writeStream(streamNumber, entries, createBytesBody(bytes));
   }
 

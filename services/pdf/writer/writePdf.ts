@@ -18,7 +18,7 @@ const MIN_VERSIONS = { transparency: 1.4, objectStreams: 1.5, encryption: 1.7 };
 export interface WriteOptions {
   /** Defaults to the password that the document needs. Null writes an unencrypted file. */
   password?: string | null;
-  /** Makes the file smaller and the write slower. */
+  /** Makes the file smaller and the write slower. Defaults to `pdf.needsObjectStreams`. */
   useObjectStreams?: boolean;
   /** Is asked about each indirect dictionary. An excluded one is written as null. */
   isExcluded?(dict: PDFDict): boolean;
@@ -29,7 +29,7 @@ export function getOutputPassword(pdf: PdfDocument, { password }: WriteOptions):
   return password === undefined ? pdf.password : (password ?? undefined);
 }
 
-function formatHeader(pdf: PdfDocument, { useObjectStreams }: WriteOptions, encryptor?: Encryptor): string {
+function formatHeader(pdf: PdfDocument, useObjectStreams: boolean, encryptor?: Encryptor): string {
   let minVersion = useObjectStreams ? MIN_VERSIONS.objectStreams : MIN_VERSIONS.transparency;
   if (encryptor) minVersion = MIN_VERSIONS.encryption;
   // The comment with high bytes marks the file as binary.
@@ -59,7 +59,7 @@ export async function writePdf(
   options: WriteOptions = {},
 ): Promise<number> {
   const { checkpoint, services } = job;
-  const { useObjectStreams, isExcluded, reportProgress } = options;
+  const { useObjectStreams = pdf.needsObjectStreams, isExcluded, reportProgress } = options;
   const password = getOutputPassword(pdf, options);
   const encryptor =
     password === undefined
@@ -85,7 +85,7 @@ export async function writePdf(
 
   return writeOutputFile(services.fileStore.openWriter(outputPath), async (output) => {
     const writer = new ObjectWriter(output, queue, checkpoint, encryptor);
-    output.writeText(formatHeader(pdf, options, encryptor));
+    output.writeText(formatHeader(pdf, useObjectStreams, encryptor));
     let trailerEntries =
       formatTrailerRef(pdf, 'Root', queue) + formatTrailerRef(pdf, 'Info', queue) + formatFileId(job, pdf);
     if (encryptor) {
