@@ -52,7 +52,7 @@ export function createLazyArray(text: string, itemParser: ItemParser): PDFArray 
   return array;
 }
 
-/** Returns the text of a lazy array that has not been parsed. */
+/** Returns the text of a lazy array that has not been parsed. It holds only numbers and references. */
 export function getUnparsedText(array: PDFArray): string | undefined {
   return Reflect.get(array, 'items') ? undefined : Reflect.get(array, 'text');
 }
