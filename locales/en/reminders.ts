@@ -59,7 +59,7 @@ export const reminders = {
     plan: 'Plan',
     allTasks: 'All tasks',
     openPlanner: 'Open planner',
-    noTasks: 'No tasks are due on this day.',
+    noTasks: 'No open tasks are due on this day.',
     noBlocks: 'No blocks are planned for this day.',
   },
   review: {

@@ -60,7 +60,7 @@ export const reminders: typeof english = {
     plan: 'योजना',
     allTasks: 'सभी काम',
     openPlanner: 'प्लानर खोलें',
-    noTasks: 'इस दिन के लिए कोई काम नहीं है।',
+    noTasks: 'इस दिन का कोई काम बाकी नहीं है।',
     noBlocks: 'इस दिन के लिए कोई ब्लॉक नहीं है।',
   },
   review: {
