@@ -72,10 +72,18 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   return (
     <Screen
       title={t('reminders.inbox.title')}
-      subtitle={newCount > 0 ? t('reminders.inbox.newCount', { count: newCount }) : t('reminders.inbox.allRead')}
+      subtitle={
+        newCount > 0 ? t('reminders.inbox.newCount', { count: newCount }) : t('reminders.inbox.allRead')
+      }
       actions={
         items.length > 0
-          ? [{ icon: 'notification-clear-all', label: t('reminders.inbox.clear'), onPress: () => setIsConfirmingClear(true) }]
+          ? [
+              {
+                icon: 'notification-clear-all',
+                label: t('reminders.inbox.clear'),
+                onPress: () => setIsConfirmingClear(true),
+              },
+            ]
           : []
       }
       toolbar={permission !== 'granted' && <PermissionNotice />}

@@ -34,8 +34,18 @@ export function WeekCompletionCard({ summary }: { summary: WeekSummary }): React
       <Divider />
       <View style={styles.days}>
         {days.map(({ date, percent }) => (
-          <View key={date} accessible aria-label={`${formatDate(date, 'long')}: ${formatPercent(percent)}`} style={styles.day}>
-            <ProgressRing progress={(percent ?? 0) / 100} size={38} thickness={4} color={percent === 100 ? 'success' : 'primary'}>
+          <View
+            key={date}
+            accessible
+            aria-label={`${formatDate(date, 'long')}: ${formatPercent(percent)}`}
+            style={styles.day}
+          >
+            <ProgressRing
+              progress={(percent ?? 0) / 100}
+              size={38}
+              thickness={4}
+              color={percent === 100 ? 'success' : 'primary'}
+            >
               <Text size="micro" weight="bold" maxFontSizeMultiplier={1.2}>
                 {percent ?? '—'}
               </Text>

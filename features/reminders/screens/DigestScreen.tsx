@@ -39,8 +39,18 @@ export function DigestScreen({ route, navigation }: ScreenProps<'Digest'>): Reac
     <>
       <StatTiles
         stats={[
-          { label: t('reminders.digest.tasks'), value: String(tasks.length), icon: 'checkbox-marked-circle-outline', accent: palette.indigo },
-          { label: t('reminders.digest.blocks'), value: String(blocks.length), icon: 'calendar-clock-outline', accent: palette.teal },
+          {
+            label: t('reminders.digest.tasks'),
+            value: String(tasks.length),
+            icon: 'checkbox-marked-circle-outline',
+            accent: palette.indigo,
+          },
+          {
+            label: t('reminders.digest.blocks'),
+            value: String(blocks.length),
+            icon: 'calendar-clock-outline',
+            accent: palette.teal,
+          },
           {
             label: t(isToday ? 'reminders.digest.yesterday' : 'reminders.digest.dayBefore'),
             value: formatPercent(getCompletion(previousDay.blocks).percent),
@@ -67,11 +77,7 @@ export function DigestScreen({ route, navigation }: ScreenProps<'Digest'>): Reac
         action={{ label: t('reminders.digest.openPlanner'), onPress: () => openPlanner('day') }}
       />
       {blocks.length === 0 ? (
-        <Notice
-          tone="neutral"
-          icon="calendar-blank-outline"
-          message={t('reminders.digest.noBlocks')}
-        />
+        <Notice tone="neutral" icon="calendar-blank-outline" message={t('reminders.digest.noBlocks')} />
       ) : (
         <RowGroup>
           {blocks.map((block) => (

@@ -68,11 +68,24 @@ function ReviewContent({ summary }: { summary: WeekSummary }): ReactNode {
       <WeekCompletionCard summary={summary} />
       <StatTiles
         stats={[
-          { label: t('reminders.review.focusMinutes'), value: formatNumber(focusMin), icon: 'timer-outline', accent: palette.violet },
-          { label: t('reminders.review.tasksDone'), value: formatNumber(doneTaskCount), icon: 'check-all', accent: palette.green },
+          {
+            label: t('reminders.review.focusMinutes'),
+            value: formatNumber(focusMin),
+            icon: 'timer-outline',
+            accent: palette.violet,
+          },
+          {
+            label: t('reminders.review.tasksDone'),
+            value: formatNumber(doneTaskCount),
+            icon: 'check-all',
+            accent: palette.green,
+          },
         ]}
       />
-      <SectionTitle title={t('reminders.review.streaks')} action={{ label: t('reminders.review.allGoals'), onPress: openGoals }} />
+      <SectionTitle
+        title={t('reminders.review.streaks')}
+        action={{ label: t('reminders.review.allGoals'), onPress: openGoals }}
+      />
       {streakChanges.length === 0 ? (
         <Notice tone="neutral" icon="fire" message={t('reminders.review.noStreaks')} />
       ) : (
@@ -98,7 +111,11 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
       title={t('reminders.messages.reviewTitle')}
       subtitle={`${formatDate(addCalendarDays(previousDate, 1), 'short')} – ${formatDate(date, 'short')}`}
       actions={[
-        { icon: 'chevron-left', label: t('reminders.review.previousWeek'), onPress: () => navigation.setParams({ date: previousDate }) },
+        {
+          icon: 'chevron-left',
+          label: t('reminders.review.previousWeek'),
+          onPress: () => navigation.setParams({ date: previousDate }),
+        },
         {
           icon: 'chevron-right',
           label: t('reminders.review.nextWeek'),

@@ -67,9 +67,16 @@ export function ReminderSettings(): ReactNode {
             onChange={(time) => void updateSettings({ quietEnd: time })}
           />
         )}
-        <LinkRow title={t('settings.sendTest')} icon="bell-ring-outline" accent={palette.pink} onPress={() => void sendTest()} />
+        <LinkRow
+          title={t('settings.sendTest')}
+          icon="bell-ring-outline"
+          accent={palette.pink}
+          onPress={() => void sendTest()}
+        />
       </RowGroup>
-      {isQuietHoursEnabled && quietStart === quietEnd && <Notice tone="warning" message={t('settings.emptyQuietHours')} />}
+      {isQuietHoursEnabled && quietStart === quietEnd && (
+        <Notice tone="warning" message={t('settings.emptyQuietHours')} />
+      )}
     </>
   );
 }

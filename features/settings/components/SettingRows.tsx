@@ -26,7 +26,12 @@ interface ValueProps<Value> extends SettingRowProps {
   onChange(value: Value): void;
 }
 
-export function LinkRow({ title, subtitle, onPress, ...iconProps }: SettingRowProps & { onPress(): void }): ReactNode {
+export function LinkRow({
+  title,
+  subtitle,
+  onPress,
+  ...iconProps
+}: SettingRowProps & { onPress(): void }): ReactNode {
   return (
     <ListRow
       title={title}
@@ -39,7 +44,13 @@ export function LinkRow({ title, subtitle, onPress, ...iconProps }: SettingRowPr
 }
 
 export function ToggleRow({ icon, accent, value, ...props }: ValueProps<boolean>): ReactNode {
-  return <SwitchRow {...props} isOn={value} leading={<IconSquare icon={icon} accent={accent} size={SETTING_ICON_SIZE} />} />;
+  return (
+    <SwitchRow
+      {...props}
+      isOn={value}
+      leading={<IconSquare icon={icon} accent={accent} size={SETTING_ICON_SIZE} />}
+    />
+  );
 }
 
 interface ChoiceRowProps<Value> extends ValueProps<Value> {
@@ -47,7 +58,13 @@ interface ChoiceRowProps<Value> extends ValueProps<Value> {
   getLabel(value: Value): string;
 }
 
-export function ChoiceRow<Value>({ options, getLabel, value, onChange, ...rowProps }: ChoiceRowProps<Value>): ReactNode {
+export function ChoiceRow<Value>({
+  options,
+  getLabel,
+  value,
+  onChange,
+  ...rowProps
+}: ChoiceRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -74,7 +91,12 @@ export function TimeRow({ value, onChange, subtitle, ...rowProps }: ValueProps<s
   const minuteOfDay = parseClockTime(value);
   return (
     <>
-      <LinkRow {...rowProps} variant="tinted" subtitle={subtitle ?? formatTime(minuteOfDay)} onPress={() => setIsOpen(true)} />
+      <LinkRow
+        {...rowProps}
+        variant="tinted"
+        subtitle={subtitle ?? formatTime(minuteOfDay)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <TimePrompt
           title={rowProps.title}

@@ -24,7 +24,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { t } = useTranslation();
   const { updateSettings } = useFeatureStore(createSettingsStore);
   const settings = useSettings();
-  const privacyNotes = [t('settings.privacyNote'), ...(Platform.OS === 'ios' ? [t('settings.iosBackupNote')] : [])];
+  const privacyNotes = [
+    t('settings.privacyNote'),
+    ...(Platform.OS === 'ios' ? [t('settings.iosBackupNote')] : []),
+  ];
   return (
     <Screen title={t('settings.title')} subtitle={t('settings.subtitle')}>
       <ScrollContent>
@@ -66,7 +69,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <ListRow
             title={t('settings.privacy')}
             subtitle={privacyNotes.join(' ')}
-            leading={<IconSquare icon="shield-lock-outline" accent={palette.green} size={SETTING_ICON_SIZE} />}
+            leading={
+              <IconSquare icon="shield-lock-outline" accent={palette.green} size={SETTING_ICON_SIZE} />
+            }
           />
         </RowGroup>
         <Text size="caption" color="textSecondary" align="center">
