@@ -1,9 +1,8 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import type { Settings } from '@/features/settings/settings';
 import {
   addCalendarDays,
   getMinuteOfDay,
+  MS_PER_MINUTE,
   parseClockTime,
   toCalendarDate,
   toInstant,
@@ -28,6 +27,7 @@ export function getDeliveryTime(fireAt: Date, quietHours: QuietHours): Date {
   const endMin = parseClockTime(quietHours.quietEnd);
   const endDate = addCalendarDays(toCalendarDate(fireAt), minuteOfDay < endMin ? 0 : 1);
   const quietEnd = toInstant(endDate, endMin);
+  if (quietEnd > fireAt) return quietEnd;
   // In the hour that repeats when daylight saving time ends, toInstant gives the earlier of the two instants.
-  return quietEnd > fireAt ? quietEnd : startOfMinute(addMinutes(fireAt, endMin - minuteOfDay));
+  return new Date((Math.floor(fireAt.getTime() / MS_PER_MINUTE) + endMin - minuteOfDay) * MS_PER_MINUTE);
 }

@@ -1,4 +1,10 @@
-import { getInboxKey, getItemId, inboxCollection, sortInboxKeys, type InboxItem } from '@/features/inbox/inboxItem';
+import {
+  getInboxKey,
+  getItemId,
+  inboxCollection,
+  sortInboxKeys,
+  type InboxItem,
+} from '@/features/inbox/inboxItem';
 import { createInboxStore } from '@/features/inbox/inboxStore';
 import { createTestRuntime } from '@/test/support/createTestServices';
 
@@ -16,7 +22,10 @@ function createItem(index: number): InboxItem {
 
 async function openInbox() {
   const runtime = await createTestRuntime();
-  return { store: runtime.getStore(createInboxStore), collection: runtime.repository.getCollection(inboxCollection) };
+  return {
+    store: runtime.getStore(createInboxStore),
+    collection: runtime.repository.getCollection(inboxCollection),
+  };
 }
 
 it('keeps the newest 200 items', async () => {

@@ -57,14 +57,18 @@ describe('goal reminders', () => {
   it('skip a day that has a check-in', async () => {
     const app = await startHarness();
     await app.addGoal({}, ['2027-01-10', '2027-01-11']);
-    expect((await app.listPending())[0]).toBe('2027-01-12 20:00 | Yoga | Check in today to keep your 2-day streak.');
+    expect((await app.listPending())[0]).toBe(
+      '2027-01-12 20:00 | Yoga | Check in today to keep your 2-day streak.',
+    );
   });
 
   it('give a target its progress', async () => {
     const app = await startHarness();
     const { id } = await app.addGoal({ title: 'Read', type: 'target', targetValue: 600, unit: 'pages' });
     await app.checkIns.addCheckIn(id, '2027-01-11', 410);
-    expect((await app.listPending())[0]).toBe('2027-01-11 20:00 | Read | 410 of 600 pages so far. Add your progress.');
+    expect((await app.listPending())[0]).toBe(
+      '2027-01-11 20:00 | Read | 410 of 600 pages so far. Add your progress.',
+    );
   });
 
   it('stop when a target is achieved', async () => {
@@ -100,7 +104,9 @@ describe('summaries', () => {
       createTestBlock(),
       createTestBlock({ date: '2027-01-12' }),
     ]);
-    expect((await app.listPending())[0]).toBe('2027-01-12 08:00 | Daily digest | 1 task due · 1 block · Yesterday: 50% done');
+    expect((await app.listPending())[0]).toBe(
+      '2027-01-12 08:00 | Daily digest | 1 task due · 1 block · Yesterday: 50% done',
+    );
   });
 
   it('give the review completion, focus minutes, done tasks and streak changes', async () => {
@@ -122,7 +128,9 @@ describe('the end of a focus session', () => {
   it('is not held by quiet hours', async () => {
     const app = await startHarness({ isQuietHoursEnabled: true, quietStart: '10:00', quietEnd: '12:00' });
     await app.runtime.getStore(createFocusStore).startSession(25);
-    expect(await app.listPending()).toEqual(['2027-01-11 11:05 | Focus session finished | 25 minutes done. Time for a break.']);
+    expect(await app.listPending()).toEqual([
+      '2027-01-11 11:05 | Focus session finished | 25 minutes done. Time for a break.',
+    ]);
   });
 
   it('is cancelled by a pause', async () => {

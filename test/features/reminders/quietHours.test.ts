@@ -40,7 +40,9 @@ describe('getDeliveryTime', () => {
       const quietHours = { ...NIGHT, quietStart, quietEnd };
       const deliveryTime = getDeliveryTime(fireAt, quietHours);
       const delayMs = deliveryTime.getTime() - fireAt.getTime();
-      return !isInQuietHours(getMinuteOfDay(deliveryTime), quietHours) && delayMs >= 0 && delayMs < 86_400_000;
+      return (
+        !isInQuietHours(getMinuteOfDay(deliveryTime), quietHours) && delayMs >= 0 && delayMs < 86_400_000
+      );
     });
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });
@@ -93,11 +95,15 @@ describe('a held notification', () => {
   it('does not promise a streak that ended overnight', async () => {
     const app = await startHarness(NIGHT);
     await app.addGoal({ reminderTime: '22:30' }, ['2027-01-10']);
-    expect((await app.listPending())[0]).toBe('2027-01-12 07:00 | Yoga | No check-in yesterday. Add it now, or start again today.');
+    expect((await app.listPending())[0]).toBe(
+      '2027-01-12 07:00 | Yoga | No check-in yesterday. Add it now, or start again today.',
+    );
   });
 
-  it("names the day of a digest that arrives the next morning", async () => {
+  it('names the day of a digest that arrives the next morning', async () => {
     const app = await startHarness({ ...NIGHT, isDigestEnabled: true, digestTime: '23:00' });
-    expect((await app.listPending())[0]).toBe('2027-01-12 07:00 | Daily digest: Yesterday | Nothing planned yet');
+    expect((await app.listPending())[0]).toBe(
+      '2027-01-12 07:00 | Daily digest: Yesterday | Nothing planned yet',
+    );
   });
 });

@@ -20,12 +20,25 @@ const library = jest.mocked(Notifications);
 const isAndroid = Platform.OS === 'android';
 const NOW_MS = 1_800_000_000_000;
 const FIRE_AT_MS = NOW_MS + 60_000;
-const CONTENT = { title: 'Pay rent', body: 'Due', data: { route: 'task/a', fireAtMs: FIRE_AT_MS, channel: 'reminders' } };
+const CONTENT = {
+  title: 'Pay rent',
+  body: 'Due',
+  data: { route: 'task/a', fireAtMs: FIRE_AT_MS, channel: 'reminders' },
+};
 const REQUEST = { identifier: 'task/a/1', content: CONTENT } as unknown as Notifications.NotificationRequest;
-const RESPONSE = { notification: { date: FIRE_AT_MS, request: REQUEST } } as Notifications.NotificationResponse;
+const RESPONSE = {
+  notification: { date: FIRE_AT_MS, request: REQUEST },
+} as Notifications.NotificationResponse;
 
 const scheduleAt = (fireAtMs: number) =>
-  createDeviceNotifier().scheduleNotification('task/a/1', new Date(fireAtMs), 'Pay rent', 'Due', 'task/a', 'reminders');
+  createDeviceNotifier().scheduleNotification(
+    'task/a/1',
+    new Date(fireAtMs),
+    'Pay rent',
+    'Due',
+    'task/a',
+    'reminders',
+  );
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -40,7 +53,10 @@ afterEach(() => jest.mocked(Date.now).mockRestore());
 it('shows a notification that arrives in the foreground', async () => {
   createDeviceNotifier();
   const handler = library.setNotificationHandler.mock.calls[0]![0]!;
-  expect(await handler.handleNotification(RESPONSE.notification)).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+  expect(await handler.handleNotification(RESPONSE.notification)).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
 });
 
 it('creates named channels on Android only', async () => {
@@ -65,7 +81,10 @@ it('schedules a date trigger that names the channel', async () => {
 it('replaces a notification by reusing its identifier', async () => {
   await scheduleAt(FIRE_AT_MS);
   await scheduleAt(FIRE_AT_MS + 60_000);
-  expect(library.scheduleNotificationAsync.mock.calls.map(([request]) => request.identifier)).toEqual(['task/a/1', 'task/a/1']);
+  expect(library.scheduleNotificationAsync.mock.calls.map(([request]) => request.identifier)).toEqual([
+    'task/a/1',
+    'task/a/1',
+  ]);
 });
 
 it('skips a past fireAt', async () => {
