@@ -31,7 +31,7 @@ export interface NewLibraryFile {
   imageSize?: ImageSize;
   isEncrypted?: boolean;
   sourceJobId?: string;
-  /** Now, by default. */
+  /** The current time, by default. */
   createdAt?: string;
 }
 

@@ -8,6 +8,8 @@ export const library = {
   search: 'Search files',
   closeSearch: 'Close search',
   filters: { all: 'All', recent: 'Recent', pdf: 'PDF', image: 'Images' },
+  allFiles: 'All files',
+  recent: { title: 'Recently opened', showAll: 'See all', open: 'Open %{name}' },
   sort: {
     title: 'Sort by',
     newest: 'Newest first',
@@ -31,15 +33,15 @@ export const library = {
     more: 'More options for %{name}',
     saveToDevice: 'Save to device',
     useInTool: 'Use in a tool',
-    tools: 'Tools',
+    useTool: 'Use tool',
   },
   selection: {
     start: 'Select',
+    startMany: 'Select files',
     end: 'Stop selecting',
     all: 'Select all',
     none: 'Select none',
-    count: '%{count} selected',
-    hint: 'Tap the files you want',
+    count: { one: '1 selected', other: '%{count} selected' },
   },
   import: {
     action: 'Import a file',
@@ -47,6 +49,7 @@ export const library = {
     done: { one: '1 file imported', other: '%{count} files imported' },
     failed: '“%{name}” was not imported. %{reason}',
     severalFailed: '%{count} files were not imported, such as “%{name}”. %{reason}',
+    pickerFailed: 'Could not open the file picker. Try again.',
     tooMany: 'You can import %{count} files at a time.',
   },
   recovered: {

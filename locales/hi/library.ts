@@ -10,6 +10,8 @@ export const library: typeof english = {
   search: 'फ़ाइलें खोजें',
   closeSearch: 'खोज बंद करें',
   filters: { all: 'सभी', recent: 'हाल की', pdf: 'PDF', image: 'इमेज' },
+  allFiles: 'सभी फ़ाइलें',
+  recent: { title: 'हाल में खोली गईं', showAll: 'सभी देखें', open: '%{name} खोलें' },
   sort: {
     title: 'क्रम चुनें',
     newest: 'नई पहले',
@@ -33,15 +35,15 @@ export const library: typeof english = {
     more: '%{name} के और विकल्प',
     saveToDevice: 'फ़ोन में सेव करें',
     useInTool: 'टूल में इस्तेमाल करें',
-    tools: 'टूल',
+    useTool: 'टूल चुनें',
   },
   selection: {
     start: 'चुनें',
+    startMany: 'फ़ाइलें चुनें',
     end: 'चुनना बंद करें',
     all: 'सभी चुनें',
     none: 'सभी से निशान हटाएँ',
-    count: '%{count} चुनी गईं',
-    hint: 'फ़ाइलों पर टैप करके चुनें',
+    count: { one: '1 चुनी गई', other: '%{count} चुनी गईं' },
   },
   import: {
     action: 'फ़ाइल इंपोर्ट करें',
@@ -49,6 +51,7 @@ export const library: typeof english = {
     done: { one: '1 फ़ाइल इंपोर्ट हुई', other: '%{count} फ़ाइलें इंपोर्ट हुईं' },
     failed: '“%{name}” इंपोर्ट नहीं हुई। %{reason}',
     severalFailed: '%{count} फ़ाइलें इंपोर्ट नहीं हुईं, जैसे “%{name}”। %{reason}',
+    pickerFailed: 'फ़ाइलों की सूची नहीं खुल सकी। फिर कोशिश करें।',
     tooMany: 'एक बार में %{count} फ़ाइलें ही इंपोर्ट हो सकती हैं।',
   },
   recovered: {

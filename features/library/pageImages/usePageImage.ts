@@ -35,3 +35,13 @@ export function usePageImage({
   // A recycled list cell must not show the page that it held before.
   return result?.requestKey === requestKey ? result : { hasFailed: false };
 }
+
+/** Keeps a document open, with its rendered pages, while no page of it is on screen. */
+export function useRetainedPageImages({ path, password }: PdfSource): void {
+  const { retainSource } = useFeatureStore(createPageImageStore);
+  useEffect(() => {
+    const controller = new AbortController();
+    retainSource({ path, password }, controller.signal);
+    return () => controller.abort();
+  }, [password, path, retainSource]);
+}
