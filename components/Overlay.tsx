@@ -4,14 +4,14 @@ import {
   createContext,
   use,
   useEffect,
-  useEffectEvent,
   useState,
   type Dispatch,
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useBackButton } from '@/hooks/useBackButton';
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
 
@@ -40,21 +40,11 @@ interface OverlayProps {
 
 function OpenOverlay({ onClose, children }: OverlayProps): ReactNode {
   const setOverlayCount = use(SetOverlayCountContext);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     setOverlayCount((count) => count + 1);
-    const subscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
-        : undefined;
-    return () => {
-      subscription?.remove();
-      setOverlayCount((count) => count - 1);
-    };
+    return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
   return (
     <Portal>

@@ -1,3 +1,28 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  greeting: { morning: 'सुप्रभात', afternoon: 'नमस्ते', evening: 'शुभ संध्या' },
+  unreadCount: { one: 'इनबॉक्स, 1 नई सूचना', other: 'इनबॉक्स, %{count} नई सूचनाएँ' },
+  settings: 'सेटिंग',
+  noBlocks: 'अभी कोई योजना नहीं',
+  blocksDone: { one: '1 में से %{doneCount} ब्लॉक पूरा', other: '%{count} में से %{doneCount} ब्लॉक पूरे' },
+  streakCount: { one: '1 स्ट्रीक जारी', other: '%{count} स्ट्रीक जारी' },
+  now: 'अभी · %{duration} बाकी',
+  next: 'अगला · %{duration} में',
+  markDone: '%{title} पूरा हुआ',
+  planDay: 'दिन की योजना बनाएँ',
+  planDayHint: 'ब्लॉक जोड़ें या टेम्पलेट से शुरू करें',
+  dayOver: 'आज के लिए बस इतना ही',
+  planTomorrow: 'कल की योजना बनाएँ',
+  focus: 'फ़ोकस',
+  dayPlanner: 'दिन की योजना',
+  inbox: 'इनबॉक्स',
+  dueToday: 'आज के काम',
+  allTasks: 'सभी काम',
+  moreTasks: '%{count} और',
+  noTasks: 'आज कोई काम बाकी नहीं',
+  addTask: 'काम जोड़ें',
+  recentFiles: 'हाल की फ़ाइलें',
+  noFiles: 'अभी कोई फ़ाइल नहीं',
+  openTools: 'फ़ाइलें जोड़ें, छोटी करें या बदलें',
+};

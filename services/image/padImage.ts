@@ -1,12 +1,7 @@
 import type { ImageFormat } from '@/services/interfaces/ImageCodec';
 import { getPartsLength, writeParts, type FilePart } from './fileParts';
 import { encodeLatin1, withFileSource, type ByteSource } from './formats/byteSource';
-import {
-  createJpegSegment,
-  JPEG_MARKERS,
-  readHeaderSegments,
-  SEGMENT_HEADER_LENGTH,
-} from './formats/jpeg';
+import { createJpegSegment, JPEG_MARKERS, readHeaderSegments, SEGMENT_HEADER_LENGTH } from './formats/jpeg';
 import { createPngChunk, PNG_CHUNK_OVERHEAD } from './formats/png';
 import {
   createExtendedHeaderChunk,
