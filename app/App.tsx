@@ -5,14 +5,13 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { showToast } from '@/components/Toast';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { selectLanguage } from '@/locales/translate';
 import type { Services } from '@/services/interfaces/Services';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { AppearanceProvider } from './AppearanceProvider';
 import { FailureScreen } from './FailureScreen';
-import { openRuntime } from './launchApp';
+import { openRuntime, type LaunchResult } from './launchApp';
 import { RunningApp } from './RunningApp';
 
 interface AppProps {
@@ -35,22 +34,21 @@ export function App(props: AppProps): ReactNode {
 }
 
 function Launch({ services, onLaunch, restartApp }: AppProps & { restartApp(): void }): ReactNode {
-  const [result, setResult] = useState<{ runtime: AppRuntime } | { error: unknown }>();
+  const [result, setResult] = useState<LaunchResult | { error: unknown }>();
   const launchApp = useEffectEvent(() => {
-    const showError = (message: string): void => showToast({ message, tone: 'danger' });
     const fonts = loadAsync({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
-    return Promise.all([openRuntime(services, { restartApp, showError }), fonts]);
+    return Promise.all([openRuntime(services, restartApp), fonts]);
   });
   useEffect(() => {
     launchApp().then(
-      ([runtime]) => setResult({ runtime }),
+      ([launchResult]) => setResult(launchResult),
       (error: unknown) => setResult({ error }),
     );
   }, []);
 
   // The splash screen is still showing.
   if (!result) return null;
-  if ('runtime' in result) return <RunningApp runtime={result.runtime} onLaunch={onLaunch} />;
+  if ('runtime' in result) return <RunningApp {...result} onLaunch={onLaunch} />;
   const language = selectLanguage(services.deviceLocale.getLanguageCodes());
   return (
     <AppearanceProvider language={language} theme="system" deviceLocale={services.deviceLocale}>

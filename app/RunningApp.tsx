@@ -1,24 +1,30 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { ToastHost } from '@/components/Toast';
-import { useSettings } from '@/features/settings/settingsStore';
+import { showToast, ToastHost } from '@/components/Toast';
+import { createSettingsStore, useSettings } from '@/features/settings/settingsStore';
 import { RuntimeContext, useRuntime } from '@/hooks/useRuntime';
+import type { TranslationKey } from '@/locales/translate';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ErrorBoundary } from './ErrorBoundary';
-import { startFeatures } from './launchApp';
+import { startFeatures, type LaunchResult } from './launchApp';
 import { AppNavigation } from './navigation/AppNavigation';
 
-interface RunningAppProps {
-  runtime: AppRuntime;
+interface RunningAppProps extends LaunchResult {
   onLaunch?(runtime: AppRuntime): void;
 }
 
-export function RunningApp({ runtime, onLaunch }: RunningAppProps): ReactNode {
+export function RunningApp({ runtime, hasRestored, onLaunch }: RunningAppProps): ReactNode {
   const reportLaunch = useEffectEvent(() => onLaunch?.(runtime));
   useEffect(() => {
+    const translate = (key: TranslationKey): string =>
+      runtime.getStore(createSettingsStore).getTranslation().t(key);
+    runtime.repository.setProblemListener((problem) =>
+      showToast({ tone: 'danger', message: translate(`common.storage.${problem}`) }),
+    );
+    if (hasRestored) showToast({ tone: 'success', message: translate('backup.restored') });
     void startFeatures(runtime).then(() => reportLaunch());
     return () => runtime.dispose();
-  }, [runtime]);
+  }, [hasRestored, runtime]);
   return (
     <RuntimeContext value={runtime}>
       <Screens />

@@ -1,3 +1,4 @@
+import { settleRestore } from '@/features/backup/restoreStaging';
 import { startFocus } from '@/features/focus/startFocus';
 import { startLibrary } from '@/features/library/startLibrary';
 import { startPlanner } from '@/features/planner/startPlanner';
@@ -8,29 +9,24 @@ import type { Services } from '@/services/interfaces/Services';
 import { AppRuntime } from '@/services/runtime/AppRuntime';
 import { Repository } from '@/services/storage/Repository';
 
-interface LaunchCallbacks {
-  restartApp(): void;
-  showError(message: string): void;
+export interface LaunchResult {
+  runtime: AppRuntime;
+  /** True when this launch completed a restore. */
+  hasRestored: boolean;
 }
 
 /** Opens storage and loads what the first screen cannot be drawn without. */
-export async function openRuntime(
-  services: Services,
-  { restartApp, showError }: LaunchCallbacks,
-): Promise<AppRuntime> {
+export async function openRuntime(services: Services, restartApp: () => void): Promise<LaunchResult> {
   const repository = await Repository.open(services.keyValueStore);
   const runtime = new AppRuntime(services, repository, restartApp);
-  const settingsStore = runtime.getStore(createSettingsStore);
-  repository.onProblem = (problem) =>
-    showError(settingsStore.getTranslation().t(`common.storage.${problem}`));
+  const hasRestored = await settleRestore(runtime);
+  await runtime.getStore(createSettingsStore).loadSettings();
   runtime.addCleanup(services.appLifecycle.addListener(() => void repository.flush()));
-  await settingsStore.loadSettings();
-  return runtime;
+  return { runtime, hasRestored };
 }
 
 /** Starts the work that continues while the app is open. No screen waits for it. */
 export async function startFeatures(runtime: AppRuntime): Promise<void> {
-  await Promise.all(
-    [startJobs, startLibrary, startPlanner, startFocus, startReminders].map((start) => start(runtime)),
-  );
+  const starts = [startJobs, startLibrary, startPlanner, startFocus, startReminders];
+  await Promise.all([runtime.repository.removeOtherGenerations(), ...starts.map((start) => start(runtime))]);
 }

@@ -16,6 +16,8 @@ export interface DialogProps {
   cancelLabel?: string;
   /** Each action is responsible for closing the dialog. */
   actions?: ButtonProps[];
+  /** False when only the Cancel button and the back button close the dialog. */
+  isDismissable?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
@@ -26,6 +28,7 @@ export function Dialog({
   message,
   cancelLabel,
   actions = [],
+  isDismissable = true,
   onClose,
   children,
 }: DialogProps): ReactNode {
@@ -34,7 +37,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose}>
-      <Scrim onPress={onClose} />
+      <Scrim onPress={isDismissable ? onClose : undefined} />
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import type { Schema } from 'yup';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/services/interfaces/KeyValueStore';
+import { readTexts, type StoredText } from './readTexts';
 import { filterKeysByPrefix, includesKey, toggleKey } from './sortedKeys';
 import type { WriteQueue } from './WriteQueue';
 
@@ -160,21 +161,11 @@ export class Collection<Value> {
     if (unreadableKeys.size > state.unreadableKeys.size) this.backend.onUnreadableRecord();
   }
 
-  /** One oversized value fails a whole batch on Android, so a failed batch is read again key by key. */
-  private async readTexts(keys: string[]): Promise<(string | null | undefined)[]> {
-    // AsyncStorage rejects an empty key list.
-    if (keys.length === 0) return [];
-    const storageKeys = keys.map((key) => this.backend.keyPrefix + key);
-    try {
-      const textByKey = new Map(await this.backend.keyValueStore.multiGet(storageKeys));
-      return storageKeys.map((storageKey) => textByKey.get(storageKey));
-    } catch {
-      if (keys.length === 1) return [undefined];
-      return (await Promise.all(keys.map((key) => this.readTexts([key])))).flat();
-    }
+  private readTexts(keys: string[]): Promise<StoredText[]> {
+    return readTexts(this.backend.keyValueStore, this.backend.keyPrefix, keys);
   }
 
-  private parseRecord(text: string | null | undefined): Value | undefined {
+  private parseRecord(text: StoredText): Value | undefined {
     try {
       return text ? this.schema.validateSync(JSON.parse(text)) : undefined;
     } catch {

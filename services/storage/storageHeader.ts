@@ -1,16 +1,14 @@
-import { number, object, type InferType } from 'yup';
+import { number, object } from 'yup';
 import type { KeyValueStore } from '@/services/interfaces/KeyValueStore';
 
+/** The version of the stored records and of backups. */
 export const FORMAT_VERSION = 1;
 export const HEADER_KEY = 'header';
 
 const headerSchema = object({
   formatVersion: number().integer().min(1).required(),
-  /** The prefix of the record keys in use. */
   generation: number().integer().min(1).required(),
 });
-
-export type StorageHeader = InferType<typeof headerSchema>;
 
 export class NewerFormatError extends Error {
   override readonly name = 'NewerFormatError';
@@ -24,11 +22,29 @@ export function getGenerationPrefix(generation: number): string {
   return `g${generation}/`;
 }
 
-/** Resolves to null on a fresh install. Rejects with `NewerFormatError` for data of a later release. */
-export async function readStorageHeader(keyValueStore: KeyValueStore): Promise<StorageHeader | null> {
+export function createHeaderText(generation: number): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, generation });
+}
+
+function parseHeader(text: string | null | undefined): { formatVersion?: number; generation?: number } {
+  try {
+    return { ...JSON.parse(text ?? '') };
+  } catch {
+    return {};
+  }
+}
+
+/** Resolves to undefined when the header is absent or damaged. Rejects for the data of a later release. */
+export async function readGeneration(keyValueStore: KeyValueStore): Promise<number | undefined> {
   const [entry] = await keyValueStore.multiGet([HEADER_KEY]);
-  if (!entry?.[1]) return null;
-  const header = headerSchema.validateSync(JSON.parse(entry[1]));
-  if (header.formatVersion > FORMAT_VERSION) throw new NewerFormatError(header.formatVersion);
-  return header;
+  const header = parseHeader(entry?.[1]);
+  const { formatVersion = 0 } = header;
+  if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
+  return headerSchema.isValidSync(header, { strict: true }) ? header.generation : undefined;
+}
+
+/** For a store without a header. Of two generations, the later one is an unfinished restore. */
+export function findEarliestGeneration(keys: readonly string[]): number {
+  const generations = new Set(keys.flatMap((key) => /^g(\d+)\//.exec(key)?.[1] ?? []));
+  return generations.size > 0 ? Math.min(...[...generations].map(Number)) : 1;
 }

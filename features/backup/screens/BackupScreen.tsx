@@ -1,6 +1,19 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useTranslation } from '@/hooks/useTranslation';
+import { BackupCard } from '../components/BackupCard';
+import { RestoreCard } from '../components/RestoreCard';
+import { useLastBackupText } from '../useLastBackupText';
 
 export function BackupScreen(): ReactNode {
-  return <Screen title="Backup">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('backup.title')} subtitle={useLastBackupText()}>
+      <ScrollContent>
+        <BackupCard />
+        <RestoreCard />
+      </ScrollContent>
+    </Screen>
+  );
 }

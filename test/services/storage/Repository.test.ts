@@ -8,7 +8,7 @@ const counterCollection = { name: 'counter', schema: object({ count: number().mi
 async function openCounters(keyValueStore: MemoryKeyValueStore) {
   const repository = await Repository.open(keyValueStore);
   const problems: string[] = [];
-  repository.onProblem = (problem) => problems.push(problem);
+  repository.setProblemListener((problem) => problems.push(problem));
   return { counters: repository.getCollection(counterCollection), problems };
 }
 
@@ -49,6 +49,11 @@ it('rejects a value that violates the schema', async () => {
 it('refuses to open a newer format', async () => {
   const store = createStore({ header: '{"formatVersion":99,"generation":1}' });
   await expect(Repository.open(store)).rejects.toThrow(NewerFormatError);
+});
+
+it.each([undefined, '{"formatVer'])('finds the records when the header is %p', async (headerText) => {
+  const store = createStore({ 'g3/counter/a': '{"count":1}', ...(headerText && { header: headerText }) });
+  expect(await (await openCounters(store)).counters.read('a')).toEqual({ count: 1 });
 });
 
 describe('a failed write', () => {
