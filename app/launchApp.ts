@@ -1,7 +1,6 @@
 import { settleRestore } from '@/features/backup/restoreStaging';
 import { startFocus } from '@/features/focus/startFocus';
 import { startLibrary } from '@/features/library/startLibrary';
-import { startPlanner } from '@/features/planner/startPlanner';
 import { startReminders } from '@/features/reminders/startReminders';
 import { createSettingsStore } from '@/features/settings/settingsStore';
 import { startJobs } from '@/features/tools/startJobs';
@@ -27,6 +26,6 @@ export async function openRuntime(services: Services, restartApp: () => void): P
 
 /** Starts the work that continues while the app is open. No screen waits for it. */
 export async function startFeatures(runtime: AppRuntime): Promise<void> {
-  const starts = [startJobs, startLibrary, startPlanner, startFocus, startReminders];
+  const starts = [startJobs, startLibrary, startFocus, startReminders];
   await Promise.all([runtime.repository.removeOtherGenerations(), ...starts.map((start) => start(runtime))]);
 }

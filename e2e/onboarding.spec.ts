@@ -12,5 +12,5 @@ test('ends on a Hindi Home with an empty day when Hindi is chosen and templates 
   await expect(app.getText('सुप्रभात')).toBeVisible();
   await expect(app.getText('—')).toBeVisible();
   await app.openTab('प्लानर');
-  await expect(app.getText('EMPTYDAY')).toBeVisible();
+  await expect(app.getText('अभी कुछ तय नहीं है। ब्लॉक जोड़ने के लिए किसी समय पर टैप करें।')).toBeVisible();
 });

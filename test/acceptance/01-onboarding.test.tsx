@@ -12,5 +12,5 @@ it('ends on a Hindi Home with an empty day when Hindi is chosen and templates ar
   expect(await screen.findByText('सुप्रभात')).toBeOnTheScreen();
   expect(screen.getByText('—')).toBeOnTheScreen();
   await app.openTab('प्लानर');
-  expect(await screen.findByText('EMPTYDAY')).toBeOnTheScreen();
+  expect(await screen.findByText('अभी कुछ तय नहीं है। ब्लॉक जोड़ने के लिए किसी समय पर टैप करें।')).toBeOnTheScreen();
 });

@@ -25,10 +25,11 @@ export function RestoreCard(): ReactNode {
   const { runOperation, progressDialog, failureMessage } = useOperation();
   const [summary, setSummary] = useState<{ backup: StagedBackup; currentCounts: RecordCounts }>();
 
-  function pickBackup(): Promise<void> {
-    return runOperation('checking', async (options) => {
-      const [file] = await runtime.services.filePicker.pickDocuments(PICK_OPTIONS);
-      if (!file) return;
+  async function pickBackup(): Promise<void> {
+    // The picker rejects a second call while it is open, as after a double tap.
+    const [file] = await runtime.services.filePicker.pickDocuments(PICK_OPTIONS).catch(() => []);
+    if (!file) return;
+    await runOperation('checking', async (options) => {
       const { stagePickedBackup } = await importStaging();
       const backup = await stagePickedBackup(runtime, file, options);
       setSummary({ backup, currentCounts: countRecords(await runtime.repository.listRawKeys()) });
