@@ -1,3 +1,4 @@
+import { createInboxStore } from '@/features/inbox/inboxStore';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { createId } from '@/utils/createId';
@@ -38,6 +39,7 @@ export interface CheckInStore {
 
 export function createCheckInStore(runtime: AppRuntime): CheckInStore {
   const goalStore = runtime.getStore(createGoalStore);
+  const inboxStore = runtime.getStore(createInboxStore);
   const months = runtime.repository.getCollection(checkInCollection);
   const celebrations = runtime.repository.getCollection(celebrationCollection);
   const enqueueTask = createTaskQueue();
@@ -64,6 +66,8 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
     const earlierCelebrations = await celebrations.readMany(celebrations.listKeys(`${goal.id}/`));
     const celebration = findNewCelebration(await readRuns(goal.id), date, earlierCelebrations);
     if (!celebration) return undefined;
+    const { dayCount, startDate: runStartDate } = celebration;
+    await inboxStore.addMilestoneItem({ goalId: goal.id, goalTitle: goal.title, dayCount, runStartDate });
     await celebrations.write(getCelebrationKey(goal.id, celebration), celebration);
     return celebration;
   }

@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import type { ScreenProps } from '@/constants/routes';
+import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
 import { useForm } from '@/hooks/useForm';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -121,6 +122,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
               onChange={(minuteOfDay) => setValues({ reminderTime: toClockTime(minuteOfDay) })}
             />
             <GoalReminderNote reminderTime={values.reminderTime} />
+            <PermissionNotice />
           </>
         )}
       </Card>

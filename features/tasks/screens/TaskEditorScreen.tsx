@@ -10,6 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
 import type { ScreenProps } from '@/constants/routes';
+import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
 import { useSettings } from '@/features/settings/settingsStore';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useNow';
@@ -107,6 +108,7 @@ function TaskEditor({ task }: { task: Task | undefined }): ReactNode {
               onChange={(reminderLeadMin) => setValues({ reminderLeadMin })}
             />
             <ReminderNote task={values} />
+            {values.reminderLeadMin !== null && <PermissionNotice />}
           </Field>
         )}
       </Card>
