@@ -1,5 +1,6 @@
 import { showUndoToast } from '@/components/showUndoToast';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TranslationKey } from '@/locales/translate';
@@ -25,6 +26,7 @@ export function useGoalActions(goal: Goal): GoalActions {
   const checkInStore = useFeatureStore(createCheckInStore);
   const navigation = useAppNavigation();
   const { t } = useTranslation();
+  const today = useToday();
   const goalId = goal.id;
 
   function getCheckInMessageKey(nextGoal: Goal): TranslationKey {
@@ -38,7 +40,8 @@ export function useGoalActions(goal: Goal): GoalActions {
     playSuccessHaptic();
     if (result.celebration) {
       navigation.navigate('Celebration', { goalId, dayCount: result.celebration.dayCount });
-    } else {
+    } else if (goal.type !== 'habit' || date !== today) {
+      // A habit's button shows today's check-in and offers Undo itself.
       const undoCheckIn = (): Promise<void> => checkInStore.removeCheckIn(goalId, date, result.checkIn.id);
       showUndoToast(t, getCheckInMessageKey(result.goal), undoCheckIn);
     }

@@ -37,7 +37,6 @@ export const goals = {
   checkedIn: 'Checked in',
   checkInToday: 'Check in today',
   checkedInToday: 'Checked in today',
-  undoCheckIn: 'Undo check-in',
   progress: 'Progress',
   progressOf: '%{current} of %{target}',
   remaining: '%{amount} to go',

@@ -25,11 +25,10 @@ export const tasks = {
     moved: 'Task moved',
   },
   empty: {
-    action: 'Plan a task',
-    today: { title: 'Your day is clear', message: 'Tasks that are due today or overdue will be here.' },
+    today: { title: 'Your day is clear', message: 'Type a task above, or tap + to give it a time and a reminder.' },
     upcoming: {
       title: 'Nothing coming up',
-      message: 'Tasks for later, and tasks with no date, will be here.',
+      message: 'Type a task above, or tap + to give it a date.',
     },
     done: { title: 'No finished tasks yet', message: 'Tick a task, or swipe it right, and it moves here.' },
   },

@@ -39,7 +39,6 @@ export const goals: typeof english = {
   checkedIn: 'चेक-इन हुआ',
   checkInToday: 'आज का चेक-इन करें',
   checkedInToday: 'आज का चेक-इन हो गया',
-  undoCheckIn: 'चेक-इन हटाएँ',
   progress: 'प्रगति',
   progressOf: '%{target} में से %{current}',
   remaining: '%{amount} बाकी',

@@ -22,7 +22,7 @@ export function CheckInButton({ goal, variant }: CheckInButtonProps): ReactNode 
     <Notice
       tone="success"
       message={t('goals.checkedInToday')}
-      action={{ label: t('goals.undoCheckIn'), onPress: () => removeCheckIn({ date: today }) }}
+      action={{ label: t('common.undo'), onPress: () => removeCheckIn({ date: today }) }}
     />
   ) : (
     <Button

@@ -29,11 +29,6 @@ export function CheckInCalendar({ goal, hint, onDatePress, ...monthProps }: Chec
   return (
     <>
       <SectionTitle title={t('goals.calendar')} />
-      {!goal.archived && (
-        <Text size="caption" color="textSecondary">
-          {hint}
-        </Text>
-      )}
       {isUnreadable && (
         <Notice
           tone="warning"
@@ -53,6 +48,11 @@ export function CheckInCalendar({ goal, hint, onDatePress, ...monthProps }: Chec
             : onDatePress(date, markedDates.has(date))
         }
       />
+      {!goal.archived && (
+        <Text size="caption" color="textSecondary" align="center">
+          {hint}
+        </Text>
+      )}
     </>
   );
 }

@@ -86,11 +86,11 @@ export function GoalSummaryCard({ goal }: { goal: Goal }): ReactNode {
       <GoalHeading goal={goal} />
       <Divider />
       <Row gap="lg">
-        <ProgressRing progress={progress} size={92} thickness={9} color={color}>
+        <ProgressRing progress={progress} size={96} thickness={9} color={color}>
           {ringText === undefined ? (
             <Icon name={goal.achieved ? 'trophy' : GOAL_APPEARANCE[goal.type].icon} size={34} color={color} />
           ) : (
-            <Text size="display" maxFontSizeMultiplier={1.1}>
+            <Text size="title" maxFontSizeMultiplier={1.1}>
               {ringText}
             </Text>
           )}

@@ -30,5 +30,5 @@ export function MedalRow({ streakDayCount, size }: { streakDayCount: number; siz
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-around' },
-  unearned: { opacity: 0.45 },
+  unearned: { opacity: 0.6 },
 });

@@ -15,18 +15,17 @@ const EMPTY_ICONS = { today: 'weather-sunny', upcoming: 'calendar-arrow-right', 
 
 interface FilteredTasksProps {
   filter: TaskFilter;
-  onAdd(): void;
 }
 
-export function FilteredTasks(props: FilteredTasksProps): ReactNode {
-  return props.filter === 'done' ? <DoneTasks {...props} /> : <OpenTasks {...props} />;
+export function FilteredTasks({ filter }: FilteredTasksProps): ReactNode {
+  return filter === 'done' ? <DoneTasks /> : <OpenTasks filter={filter} />;
 }
 
-function OpenTasks(props: FilteredTasksProps): ReactNode {
+function OpenTasks({ filter }: FilteredTasksProps): ReactNode {
   const { t, formatRelativeDate } = useTranslation();
   const today = useToday();
   const { groups, isLoading } = useOpenTaskGroups();
-  const isToday = props.filter === 'today';
+  const isToday = filter === 'today';
   const tasks = isToday ? [...groups.overdue, ...groups.today] : [...groups.upcoming, ...groups.undated];
 
   function getSection(index: number): TaskSection {
@@ -36,11 +35,11 @@ function OpenTasks(props: FilteredTasksProps): ReactNode {
     return date ? { title: formatRelativeDate(date, today), date } : { title: t('tasks.noDate') };
   }
 
-  if (tasks.length === 0) return <NoTasks {...props} isLoading={isLoading} />;
+  if (tasks.length === 0) return <NoTasks filter={filter} isLoading={isLoading} />;
   return <TaskList taskKeys={tasks.map(getTaskKey)} getSection={getSection} />;
 }
 
-function DoneTasks(props: FilteredTasksProps): ReactNode {
+function DoneTasks(): ReactNode {
   const { formatRelativeDate } = useTranslation();
   const today = useToday();
   const taskKeys = filterDoneKeys(useRecordKeys(taskCollection)).reverse();
@@ -50,11 +49,11 @@ function DoneTasks(props: FilteredTasksProps): ReactNode {
     return { title: formatRelativeDate(toCalendarDate(doneAt), today) };
   }
 
-  if (taskKeys.length === 0) return <NoTasks {...props} isLoading={false} />;
+  if (taskKeys.length === 0) return <NoTasks filter="done" isLoading={false} />;
   return <TaskList taskKeys={taskKeys} getSection={getSection} />;
 }
 
-function NoTasks({ filter, onAdd, isLoading }: FilteredTasksProps & { isLoading: boolean }): ReactNode {
+function NoTasks({ filter, isLoading }: FilteredTasksProps & { isLoading: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollContent>
@@ -65,7 +64,6 @@ function NoTasks({ filter, onAdd, isLoading }: FilteredTasksProps & { isLoading:
           icon={EMPTY_ICONS[filter]}
           title={t(`tasks.empty.${filter}.title`)}
           message={t(`tasks.empty.${filter}.message`)}
-          action={{ label: t('tasks.empty.action'), onPress: onAdd }}
         />
       )}
     </ScrollContent>

@@ -31,7 +31,7 @@ export function QuickAddField({ label, onSubmit }: QuickAddFieldProps): ReactNod
   }
 
   return (
-    <Row gap="xs" style={[styles.frame, { backgroundColor: colors.card, borderColor: colors.primary }]}>
+    <Row gap="xs" style={[styles.frame, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <TextInput
         label={label}
         placeholder={label}
@@ -43,9 +43,8 @@ export function QuickAddField({ label, onSubmit }: QuickAddFieldProps): ReactNod
         style={styles.input}
       />
       <IconButton
-        icon="arrow-up"
-        color="onAccent"
-        background="primaryFill"
+        icon="arrow-up-circle"
+        color="primary"
         label={t('tasks.quickAdd.submit')}
         isDisabled={title === ''}
         onPress={submitTitle}
@@ -55,12 +54,6 @@ export function QuickAddField({ label, onSubmit }: QuickAddFieldProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    borderRadius: radius.header,
-    borderWidth: 1.5,
-    padding: 3,
-    paddingLeft: spacing.lg,
-    marginBottom: spacing.xs,
-  },
+  frame: { borderRadius: radius.button, borderWidth: 1, paddingLeft: 14, marginBottom: spacing.xs },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
 });

@@ -20,13 +20,10 @@ export function TasksScreen({ sectionSwitcher }: PlannerSectionProps): ReactNode
   const today = useToday();
   const dueCount = useTasksDueToday().tasks.length;
   const [filter, setFilter] = useState<TaskFilter>('today');
-  const quickAddFilter = filter === 'upcoming' ? 'upcoming' : 'today';
-  const openEditor = (): void => navigation.navigate('TaskEditor');
 
   function addQuickTask(title: string): void {
-    const dueAt = quickAddFilter === 'today' ? toInstant(today, END_OF_DAY_MIN).toISOString() : null;
+    const dueAt = filter === 'today' ? toInstant(today, END_OF_DAY_MIN).toISOString() : null;
     void store.addTask({ title, dueAt });
-    setFilter(quickAddFilter);
   }
 
   return (
@@ -41,12 +38,16 @@ export function TasksScreen({ sectionSwitcher }: PlannerSectionProps): ReactNode
             value={filter}
             onChange={setFilter}
           />
+          {filter !== 'done' && (
+            <QuickAddField label={t(`tasks.quickAdd.${filter}`)} onSubmit={addQuickTask} />
+          )}
         </>
       }
-      actions={[{ icon: 'plus', label: t('tasks.newTask'), onPress: openEditor }]}
-      footer={<QuickAddField label={t(`tasks.quickAdd.${quickAddFilter}`)} onSubmit={addQuickTask} />}
+      actions={[
+        { icon: 'plus', label: t('tasks.newTask'), onPress: () => navigation.navigate('TaskEditor') },
+      ]}
     >
-      <FilteredTasks key={filter} filter={filter} onAdd={openEditor} />
+      <FilteredTasks key={filter} filter={filter} />
     </Screen>
   );
 }
