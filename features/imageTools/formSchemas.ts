@@ -7,12 +7,11 @@ import {
   type TestContext,
   type ValidationError,
 } from 'yup';
-import { MAX_IMAGE_DIMENSION_PX, MIN_IMAGE_DIMENSION_PX } from '@/constants/limits';
 import type { InputFile } from '@/features/tools/inputs/InputFile';
 import { createMessage, type Message } from '@/locales/translate';
 import { completeSize, isWithinDimensionLimits } from '@/services/image/imageGeometry';
 import type { CropBox, ImageSize } from '@/services/interfaces/ImageCodec';
-import { dimensionPx, MAX_SIZE_LIMIT_KB, sizeKb } from '@/services/tools/optionSchemas';
+import { dimensionPx, SIZE_LIMIT_MESSAGE, sizeKb } from '@/services/tools/optionSchemas';
 import { parseNumber } from '@/utils/parseNumber';
 import type { FitRequirements } from './fitPresets';
 
@@ -30,15 +29,8 @@ function createNumberField(rule: NumberSchema, message: Message): Schema<number 
     .test({ name: 'rule', message, test: (value) => rule.isValidSync(value) });
 }
 
-function createRangeMessage(minimum: number, maximum: number): Message {
-  return createMessage('imageTools.errors.range', { minimum, maximum });
-}
-
-const dimensionField = createNumberField(
-  dimensionPx,
-  createRangeMessage(MIN_IMAGE_DIMENSION_PX, MAX_IMAGE_DIMENSION_PX),
-);
-const sizeField = createNumberField(sizeKb, createRangeMessage(1, MAX_SIZE_LIMIT_KB));
+const dimensionField = createNumberField(dimensionPx, createMessage('imageTools.errors.invalidDimension'));
+const sizeField = createNumberField(sizeKb, SIZE_LIMIT_MESSAGE);
 
 const sizeLimitFields = {
   maxSizeKb: sizeField,
@@ -101,7 +93,7 @@ export function createFitFormSchema(inputs: InputFile[]): Schema<FitRequirements
 function createWholeNumberField(minimum: number, maximum: number): Schema<number | undefined> {
   return createNumberField(
     number().integer().min(minimum).max(maximum).required(),
-    createRangeMessage(minimum, maximum),
+    createMessage('imageTools.errors.range', { minimum, maximum }),
   );
 }
 

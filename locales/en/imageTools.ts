@@ -7,17 +7,18 @@ export const imageTools = {
   noLimit: 'Optional',
   compress: {
     commonLimits: 'Common limits',
-    sizeHint: 'You get the best quality that fits. A very large picture is also scaled down.',
+    sizeHint: 'You get the best quality that fits. A very large image is also scaled down.',
     saveAs: 'Save as',
     sameFormat: 'Same format',
     pngHint: 'A PNG hardly shrinks as a PNG. JPG or WEBP is usually much smaller.',
     useJpg: 'Use JPG',
   },
   resize: {
+    preview: 'The image at its new size',
     lock: 'Lock aspect ratio',
-    lockedHint: 'The picture keeps its shape',
-    unlockedHint: 'The picture may look stretched',
-    batchHint: 'Enter one side. Each picture works out the other from its own shape.',
+    lockedHint: 'The image keeps its shape',
+    unlockedHint: 'The image may look stretched',
+    batchHint: 'Enter one side. The other follows the shape of each image.',
   },
   convert: {
     title: 'Convert to',
@@ -26,7 +27,7 @@ export const imageTools = {
     webp: 'Small files that keep transparency. Some forms do not accept it.',
   },
   crop: {
-    picture: 'The picture to crop',
+    picture: 'The image to crop',
     shape: 'Shape',
     free: 'Free',
     original: 'Original',
@@ -41,7 +42,7 @@ export const imageTools = {
   },
   fit: {
     presetLabel: 'What does the form ask for?',
-    presetHint: 'Forms differ. Change any number below to match yours.',
+    presetHint: 'Forms differ. Change any number to match yours.',
     presets: {
       photo: 'Photo',
       signature: 'Signature',
@@ -50,13 +51,14 @@ export const imageTools = {
       passportPhoto: 'Passport size',
       document: 'Document',
     },
-    batchHint: 'A picture of another shape is cropped from its centre, never stretched.',
+    batchHint: 'An image of another shape is cropped from its center, never stretched.',
   },
   errors: {
     range: 'Enter %{minimum} to %{maximum}.',
+    invalidDimension: 'Enter 16 to 10,000.',
     dimensionRequired: 'Enter a width or a height.',
     dimensionOutOfRange:
-      'A picture would become %{widthPx} × %{heightPx} px. Each side must be 16 to 10,000 px.',
+      'The image would become %{widthPx} × %{heightPx} px. Each side must be 16 to 10,000 px.',
     maximumRequired: 'Enter the largest size allowed.',
     minimumNotBelowMaximum: 'Must be less than “At most”.',
     requirementMissing: 'Enter the pixels or the file size that the form asks for.',

@@ -9,17 +9,18 @@ export const imageTools: typeof english = {
   noLimit: 'वैकल्पिक',
   compress: {
     commonLimits: 'आम सीमाएँ',
-    sizeHint: 'इस साइज़ में सबसे अच्छी क्वालिटी मिलेगी। बहुत बड़ी तस्वीर के पिक्सल भी घटाए जाते हैं।',
+    sizeHint: 'इस साइज़ में सबसे अच्छी क्वालिटी मिलेगी। बहुत बड़ी फ़ोटो के पिक्सल भी घटाए जाते हैं।',
     saveAs: 'किस फ़ॉर्मैट में सेव करें',
     sameFormat: 'वही फ़ॉर्मैट',
     pngHint: 'PNG रहते हुए फ़ाइल बहुत कम घटती है। JPG या WEBP में अक्सर काफ़ी छोटी हो जाती है।',
     useJpg: 'JPG चुनें',
   },
   resize: {
+    preview: 'नए माप में फ़ोटो',
     lock: 'अनुपात बनाए रखें',
-    lockedHint: 'तस्वीर खिंचेगी नहीं',
-    unlockedHint: 'तस्वीर खिंची हुई दिख सकती है',
-    batchHint: 'चौड़ाई या ऊँचाई में से एक लिखें। दूसरी माप हर तस्वीर के अनुपात से अपने-आप तय होगी।',
+    lockedHint: 'फ़ोटो खिंचेगी नहीं',
+    unlockedHint: 'फ़ोटो खिंची हुई दिख सकती है',
+    batchHint: 'चौड़ाई या ऊँचाई में से एक लिखें। दूसरा माप हर फ़ोटो के अनुपात से अपने-आप तय होगा।',
   },
   convert: {
     title: 'किस फ़ॉर्मैट में बदलें',
@@ -28,7 +29,7 @@ export const imageTools: typeof english = {
     webp: 'छोटी फ़ाइल, पारदर्शिता के साथ। कुछ फ़ॉर्म में नहीं चलता।',
   },
   crop: {
-    picture: 'क्रॉप की जाने वाली तस्वीर',
+    picture: 'काटी जाने वाली फ़ोटो',
     shape: 'अनुपात',
     free: 'मनचाहा',
     original: 'मूल',
@@ -43,7 +44,7 @@ export const imageTools: typeof english = {
   },
   fit: {
     presetLabel: 'फ़ॉर्म में क्या माँगा गया है?',
-    presetHint: 'हर फ़ॉर्म की माँग अलग होती है। अपने फ़ॉर्म के हिसाब से नीचे की संख्याएँ बदल लें।',
+    presetHint: 'हर फ़ॉर्म की माँग अलग होती है। अपने फ़ॉर्म के हिसाब से संख्याएँ बदल लें।',
     presets: {
       photo: 'फ़ोटो',
       signature: 'हस्ताक्षर',
@@ -52,13 +53,14 @@ export const imageTools: typeof english = {
       passportPhoto: 'पासपोर्ट साइज़',
       document: 'दस्तावेज़',
     },
-    batchHint: 'अनुपात अलग होने पर तस्वीर का बीच का हिस्सा रखा जाएगा, वह खिंचेगी नहीं।',
+    batchHint: 'अनुपात अलग होने पर फ़ोटो का बीच का हिस्सा रखा जाएगा, वह खिंचेगी नहीं।',
   },
   errors: {
     range: '%{minimum} से %{maximum} के बीच लिखें।',
+    invalidDimension: '16 से 10,000 के बीच लिखें।',
     dimensionRequired: 'चौड़ाई या ऊँचाई लिखें।',
     dimensionOutOfRange:
-      'तस्वीर %{widthPx} × %{heightPx} px की हो जाएगी। दोनों माप 16 से 10,000 px के बीच होनी चाहिए।',
+      'फ़ोटो %{widthPx} × %{heightPx} px की हो जाएगी। दोनों माप 16 से 10,000 px के बीच होने चाहिए।',
     maximumRequired: 'ज़्यादा से ज़्यादा साइज़ लिखें।',
     minimumNotBelowMaximum: 'यह अधिकतम साइज़ से कम होना चाहिए।',
     requirementMissing: 'फ़ॉर्म में माँगे गए पिक्सल या फ़ाइल साइज़ लिखें।',

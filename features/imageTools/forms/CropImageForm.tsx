@@ -1,7 +1,5 @@
 import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { ChoiceChips } from '@/components/Chip';
-import { Field } from '@/components/Field';
 import type { OptionsFormProps } from '@/features/tools/forms/OptionsForm';
 import { useForm } from '@/hooks/useForm';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -11,6 +9,7 @@ import { cropImageSchema } from '@/services/tools/optionSchemas';
 import { parseNumber } from '@/utils/parseNumber';
 import { CropEditor } from '../components/CropEditor';
 import { NumberField, NumberFieldRow } from '../components/NumberField';
+import { PresetChips } from '../components/PresetChips';
 import { clampCropBox, getFullCropBox, scaleCropBox } from '../cropGeometry';
 import { createCropFormSchema } from '../formSchemas';
 
@@ -49,11 +48,11 @@ function parseCropBox(texts: CropTexts, imageSize: ImageSize): CropBox {
 }
 
 function CropFields({
-  path,
+  inputs,
   imageSize,
   initialOptions,
   ref,
-}: OptionsFormProps & { path: string; imageSize: ImageSize }): ReactNode {
+}: OptionsFormProps & { imageSize: ImageSize }): ReactNode {
   const { t } = useTranslation();
   const initialBox = cropImageSchema.isValidSync(initialOptions)
     ? clampCropBox(cropImageSchema.cast(initialOptions).cropBox, imageSize)
@@ -86,21 +85,20 @@ function CropFields({
 
   return (
     <>
+      <PresetChips
+        label={t('imageTools.crop.shape')}
+        choices={shapes.map(({ label }, index) => ({ label, value: index }))}
+        value={shapeIndex}
+        onChange={selectShape}
+      />
       <CropEditor
-        path={path}
+        path={inputs[0].path}
         imageSize={imageSize}
         cropBox={parseCropBox(form.values, imageSize)}
         aspectRatio={shapes[shapeIndex]?.aspectRatio}
         onChange={(cropBox) => form.setValues(formatCropBox(cropBox))}
       />
       <Card>
-        <Field label={t('imageTools.crop.shape')}>
-          <ChoiceChips
-            choices={shapes.map(({ label }, index) => ({ label, value: index }))}
-            value={shapeIndex}
-            onChange={selectShape}
-          />
-        </Field>
         {FIELD_ROWS.map((fields) => (
           <NumberFieldRow key={fields[0].key}>
             {fields.map(({ key, labelKey }) => (
@@ -121,6 +119,6 @@ function CropFields({
 }
 
 export function CropImageForm(props: OptionsFormProps): ReactNode {
-  const [{ path, imageSize }] = props.inputs;
-  return imageSize && <CropFields {...props} path={path} imageSize={imageSize} />;
+  const [{ imageSize }] = props.inputs;
+  return imageSize && <CropFields {...props} imageSize={imageSize} />;
 }

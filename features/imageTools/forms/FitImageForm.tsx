@@ -1,7 +1,5 @@
 import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { ChoiceChips } from '@/components/Chip';
-import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { ImageFormatField } from '@/features/tools/forms/ImageFormatField';
@@ -14,6 +12,7 @@ import type { CropBox, ImageSize } from '@/services/interfaces/ImageCodec';
 import { fitImageSchema } from '@/services/tools/optionSchemas';
 import { parseNumber } from '@/utils/parseNumber';
 import { CropEditor } from '../components/CropEditor';
+import { PresetChips } from '../components/PresetChips';
 import { DimensionFields, SizeLimitFields } from '../components/SizeFields';
 import { clampCropBox, getFullCropBox } from '../cropGeometry';
 import { findFitPreset, FIT_PRESET_IDS, FIT_PRESETS, type FitRequirements } from '../fitPresets';
@@ -96,18 +95,12 @@ export function FitImageForm({ inputs, initialOptions, ref }: OptionsFormProps):
 
   return (
     <>
-      <Card>
-        <Field label={t('imageTools.fit.presetLabel')}>
-          <ChoiceChips
-            choices={FIT_PRESET_IDS.map((value) => ({ value, label: t(`imageTools.fit.presets.${value}`) }))}
-            value={findFitPreset(requirements)}
-            onChange={(presetId) => form.setValues(formatRequirements(FIT_PRESETS[presetId]))}
-          />
-        </Field>
-        <Text size="caption" color="textSecondary">
-          {t('imageTools.fit.presetHint')}
-        </Text>
-      </Card>
+      <PresetChips
+        label={t('imageTools.fit.presetLabel')}
+        choices={FIT_PRESET_IDS.map((value) => ({ value, label: t(`imageTools.fit.presets.${value}`) }))}
+        value={findFitPreset(requirements)}
+        onChange={(presetId) => form.setValues(formatRequirements(FIT_PRESETS[presetId]))}
+      />
       {imageSize && cropBox && (
         <CropEditor
           path={path}
@@ -120,6 +113,9 @@ export function FitImageForm({ inputs, initialOptions, ref }: OptionsFormProps):
       )}
       {inputs.length > 1 && <Notice message={t('imageTools.fit.batchHint')} />}
       <Card>
+        <Text size="caption" color="textSecondary">
+          {t('imageTools.fit.presetHint')}
+        </Text>
         <DimensionFields values={form.values} errors={form.errors} onChange={form.setValues} />
         <SizeLimitFields values={form.values} errors={form.errors} onChange={form.setValues} />
         <ImageFormatField value={outputFormat} onChange={setOutputFormat} />

@@ -12,6 +12,7 @@ import { completeSize } from '@/services/image/imageGeometry';
 import type { ImageSize } from '@/services/interfaces/ImageCodec';
 import { resizeImageSchema } from '@/services/tools/optionSchemas';
 import { parseNumber } from '@/utils/parseNumber';
+import { ResizePreview } from '../components/ResizePreview';
 import { DimensionFields } from '../components/SizeFields';
 import { createResizeFormSchema, formatFieldNumber } from '../formSchemas';
 
@@ -23,11 +24,22 @@ type DimensionTexts = Record<keyof ImageSize, string>;
 
 const EMPTY_TEXTS: DimensionTexts = { widthPx: '', heightPx: '' };
 
+function parseDimension(text: string): number | undefined {
+  const value = parseNumber(text);
+  return value && value > 0 ? value : undefined;
+}
+
+function getOutputSize(texts: DimensionTexts, imageSize: ImageSize): ImageSize {
+  return completeSize(imageSize, {
+    widthPx: parseDimension(texts.widthPx),
+    heightPx: parseDimension(texts.heightPx),
+  });
+}
+
 /** Fills the empty one of the two fields from the aspect ratio. */
 function completeTexts(texts: DimensionTexts, imageSize: ImageSize | undefined): DimensionTexts {
-  const size = { widthPx: parseNumber(texts.widthPx), heightPx: parseNumber(texts.heightPx) };
-  if (!imageSize || !(size.widthPx || size.heightPx)) return texts;
-  const { widthPx, heightPx } = completeSize(imageSize, size);
+  if (!imageSize || !Object.values(texts).some(parseDimension)) return texts;
+  const { widthPx, heightPx } = getOutputSize(texts, imageSize);
   return { widthPx: texts.widthPx || String(widthPx), heightPx: texts.heightPx || String(heightPx) };
 }
 
@@ -64,6 +76,13 @@ export function ResizeImageForm({ inputs, initialOptions, ref }: OptionsFormProp
 
   return (
     <>
+      {imageSize && (
+        <ResizePreview
+          path={inputs[0].path}
+          imageSize={imageSize}
+          outputSize={getOutputSize(form.values, imageSize)}
+        />
+      )}
       <Card>
         <DimensionFields
           values={texts}

@@ -36,7 +36,7 @@ describe('createResizeFormSchema', () => {
   });
 
   it.each(['15', '10001', '20.5', 'abc', '0'])('rejects widthPx=%j beside its field', (widthPx) => {
-    expect(getErrors(schema, { widthPx, heightPx: '' })).toEqual({ widthPx: 'Enter 16 to 10000.' });
+    expect(getErrors(schema, { widthPx, heightPx: '' })).toEqual({ widthPx: 'Enter 16 to 10,000.' });
   });
 
   it('requires one dimension', () => {
@@ -47,7 +47,7 @@ describe('createResizeFormSchema', () => {
 
   it('names a derived size that is out of range', () => {
     expect(getErrors(schema, { widthPx: '', heightPx: '6000' })).toEqual({
-      dimensions: 'A picture would become 12000 × 6000 px. Each side must be 16 to 10,000 px.',
+      dimensions: 'The image would become 12000 × 6000 px. Each side must be 16 to 10,000 px.',
     });
   });
 });
