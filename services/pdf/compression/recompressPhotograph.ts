@@ -37,9 +37,8 @@ function createJpegDict(photograph: Photograph, { widthPx, heightPx }: ImageSize
   setEntry(dict, 'Width', PDFNumber.of(widthPx));
   setEntry(dict, 'Height', PDFNumber.of(heightPx));
   setEntry(dict, 'BitsPerComponent', PDFNumber.of(8));
-  // The samples of an RGB JPEG were not converted, so its colour profile still describes them.
-  const keepsColorSpace = isPlainJpeg(photograph) && photograph.colorFamily === 'rgb';
-  if (!keepsColorSpace) setEntry(dict, 'ColorSpace', PDFName.of('DeviceRGB'));
+  // RGB samples are never converted, so their colour profile still describes them.
+  if (photograph.colorFamily !== 'rgb') setEntry(dict, 'ColorSpace', PDFName.of('DeviceRGB'));
   return dict;
 }
 

@@ -1,4 +1,4 @@
-import type { PDFStream } from 'pdf-lib/cjs';
+import { PDFName, type PDFStream } from 'pdf-lib/cjs';
 import type { ByteSource } from '@/services/image/formats/byteSource';
 import { JPEG_MARKERS, readJpegHeader, readHeaderSegments } from '@/services/image/formats/jpeg';
 import { getLongEdgePx } from '@/services/image/imageGeometry';
@@ -79,11 +79,13 @@ export async function extractJpeg(
 
 function createImageDocument(
   { store, context }: PdfDocument,
-  stream: PDFStream,
+  { stream, colorFamily }: Photograph,
   size: ImageSize,
 ): PdfDocument {
   const dict = stream.dict.clone();
   for (const key of ['SMask', 'Mask', 'OC']) setEntry(dict, key, undefined);
+  // Renderers disagree about colour profiles, so RGB samples pass through unconverted.
+  if (colorFamily === 'rgb') setEntry(dict, 'ColorSpace', PDFName.of('DeviceRGB'));
   const page = context.obj({
     Type: 'Page',
     MediaBox: [0, 0, size.widthPx, size.heightPx],
@@ -102,14 +104,14 @@ function createImageDocument(
 export async function renderPhotograph(
   tool: ToolContext<unknown>,
   pdf: PdfDocument,
-  { stream }: Photograph,
+  photograph: Photograph,
   { size, outputPath }: { size: ImageSize; outputPath: FilePath },
 ): Promise<boolean> {
   const { fileStore, pageRasterizer } = tool.services;
   if (getLongEdgePx(size) > MAX_RENDERED_EDGE_PX) return false;
   const documentPath = tool.createTemporaryPath('pdf');
   try {
-    await writePdf(tool, createImageDocument(pdf, stream, size), documentPath);
+    await writePdf(tool, createImageDocument(pdf, photograph, size), documentPath);
     const rasterizedDocument = await pageRasterizer.openDocument(documentPath);
     await rasterizedDocument
       .rasterizePage({

@@ -65,9 +65,10 @@ function rejectXml(message: string): never {
 /** Returns undefined when `xml` is malformed or is not XMP. */
 function findRoot(xml: string): XmpRoot | undefined {
   try {
-    const parser = new DOMParser({
-      errorHandler: { warning: rejectXml, error: rejectXml, fatalError: rejectXml },
-    });
+    const errorHandler = { warning: rejectXml, error: rejectXml, fatalError: rejectXml };
+    // Some producers use the usual prefixes without declaring them.
+    const options = { errorHandler, xmlns: { ...NAMESPACES } };
+    const parser = new DOMParser(options);
     return findElements(parser.parseFromString(xml, 'text/xml'), NAMESPACES.rdf, 'RDF')[0];
   } catch {
     return undefined;

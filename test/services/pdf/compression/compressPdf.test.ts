@@ -7,6 +7,7 @@ import {
   asMaskedJpeg,
   createImagePdf,
   describePhoto,
+  readPhoto,
   type CreateImage,
 } from './compressionFixtures';
 import {
@@ -66,6 +67,19 @@ describe('by level', () => {
     ['an image that no decoder reads', asJpeg(createPhoto(), { Filter: 'JPXDecode' }), 'JPXDecode 800x600'],
   ])('leaves %s alone', async (_, createImage, expectedPhoto) => {
     expect(await describePhoto((await compress(createImagePdf(createImage))).bytes)).toBe(expectedPhoto);
+  });
+
+  it.each([
+    ['JPEG', asJpeg],
+    ['Flate', asFlate],
+  ])('keeps the calibrated colour space of a %s photograph', async (_, encode) => {
+    const colorSpace = ['CalRGB', { WhitePoint: [0.95, 1, 1.09] }];
+    const { bytes } = await compress(createImagePdf(encode(largePhoto.clone(), { ColorSpace: colorSpace })));
+    const image = await readPhoto(bytes);
+    expect([image.getNumber('Width')?.value, image.getArray('ColorSpace')?.at(0)]).toMatchObject([
+      1200,
+      { value: 'CalRGB' },
+    ]);
   });
 
   it('keeps a soft mask gray', async () => {

@@ -49,10 +49,14 @@ export function createImagePdf(...images: CreateImage[]): Promise<Uint8Array> {
   });
 }
 
-/** Describes the first page's /Photo, as @libpdf/core reads it. */
-export async function describePhoto(bytes: Uint8Array): Promise<string> {
+/** Returns the first page's /Photo, as @libpdf/core reads it. */
+export async function readPhoto(bytes: Uint8Array): Promise<PdfStream> {
   const pdf = await PDF.load(bytes);
   const ref = pdf.getPages()[0].getResources().getDict('XObject')?.getRef('Photo');
-  const image = pdf.getObject(ref as PdfRef) as PdfStream;
+  return pdf.getObject(ref as PdfRef) as PdfStream;
+}
+
+export async function describePhoto(bytes: Uint8Array): Promise<string> {
+  const image = await readPhoto(bytes);
   return `${image.getName('Filter')?.value} ${image.getNumber('Width')?.value}x${image.getNumber('Height')?.value}`;
 }

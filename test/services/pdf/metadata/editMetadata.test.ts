@@ -73,6 +73,11 @@ describe('editMetadata', () => {
     expect(bytes.toString()).not.toContain('Old');
   });
 
+  it('leaves no trace of a cleared field whose prefix is not declared', async () => {
+    const { bytes } = await edit(CLEARED, { xmp: OLD_XMP.replace(/xmlns:dc="[^"]*"/, '') });
+    expect(bytes.toString()).not.toContain('Old');
+  });
+
   it('keeps a field that is omitted', async () => {
     expect((await edit({ title: 'New' })).pdf.getAuthor()).toBe('OldAuthor');
   });
