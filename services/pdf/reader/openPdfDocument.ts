@@ -2,7 +2,7 @@ import type { PDFDict } from 'pdf-lib/cjs';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { createCorruptFileError, isCorruptFileError } from '../errors';
-import { getDict, getEntry, getItems, isString, resolveObject } from '../objects';
+import { getDict, getEntry, getItems, isString, resolveObject, setEntry } from '../objects';
 import { ObjectStore } from '../ObjectStore';
 import type { PdfDocument, PdfJob } from '../PdfDocument';
 import { openDecryptor } from '../security/openDecryptor';
@@ -85,10 +85,11 @@ async function loadDamagedFile(job: PdfJob, file: PdfFile, password?: string): P
   for (; !step.done; step = scan.next()) {
     if (job.checkpoint.isDue()) await job.checkpoint.yieldIfDue();
   }
-  const { locations, trailer } = step.value;
+  const { locations, trailer, catalogRef } = step.value;
   file.locations = file.scannedLocations = locations;
   await authenticate(job, file, trailer, password);
   await addObjectStreamMembers(file, step.value, job.checkpoint);
+  if (!getDict(getDict(trailer, 'Root'), 'Pages')) setEntry(trailer, 'Root', catalogRef);
   return { file, lastSection: undefined, trailer, catalog: getCatalog(trailer) };
 }
 

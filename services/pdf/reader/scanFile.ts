@@ -1,6 +1,6 @@
 import { PDFDict, type PDFRef } from 'pdf-lib/cjs';
 import { createCorruptFileError } from '../errors';
-import { addMissingEntries, getEntry, getName, setEntry } from '../objects';
+import { addMissingEntries, getName } from '../objects';
 import { assertObjectCount, type CrossReference, type ObjectLocation } from './CrossReference';
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, parseObjectAt, StreamRange } from './indirectObject';
@@ -13,6 +13,8 @@ const MARKER_PATTERN = /\d{1,10}\s{1,4}\d{1,5}\s{0,4}obj|trailer|startxref|%%EOF
 export interface FileScan extends CrossReference {
   /** In file order. Their members are not in `locations`, because listing them may need decryption. */
   objectStreams: { objectNumber: number; offset: number }[];
+  /** The last catalog outside an object stream. */
+  catalogRef: PDFRef | undefined;
 }
 
 /**
@@ -64,6 +66,5 @@ export function* scanFile(source: FileSource, scope: ParserScope): Generator<voi
     }
   }
   if (!isTerminated) throw createCorruptFileError(`file is truncated at length=${source.length}`);
-  setEntry(trailer, 'Root', getEntry(trailer, 'Root') ?? catalogRef);
-  return { locations, trailer, objectStreams };
+  return { locations, trailer, objectStreams, catalogRef };
 }

@@ -1,14 +1,14 @@
-import { zlibSync } from 'fflate';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import type { Encryptor } from '../encryption';
+import { deflateStructure } from '../streams/deflateChunks';
 import { createBytesBody, type StreamBody } from '../streams/StreamBody';
 import { encodeLatin1 } from '../strings';
 import type { ObjectQueue } from './ObjectQueue';
 import type { OutputFile } from './OutputFile';
 import { FIRST_ROW, type CrossReferenceRow } from './writeCrossReference';
 
-// Deflate runs without yielding, and gains little from input beyond its 32 KB window.
-const OBJECT_STREAM_LENGTH = 32 * 1024;
+// A reader inflates a whole object stream to reach one object.
+const OBJECT_STREAM_LENGTH = 48 * 1024;
 
 /** Writes serialized objects to the file or into object streams, and records where each one is. */
 export class ObjectWriter {
@@ -58,13 +58,13 @@ export class ObjectWriter {
     if (memberNumbers.length === 0) return;
     this.memberNumbers = [];
     this.memberIndexText = this.memberText = '';
-    await this.checkpoint.yieldIfDue();
+
     const streamNumber = this.queue.allocateNumber();
     memberNumbers.forEach((objectNumber, index) => {
       this.setRow({ objectNumber, type: 2, offsetOrStreamNumber: streamNumber, generationOrIndex: index });
     });
     const entries = `/Type/ObjStm/N ${memberNumbers.length}/First ${memberIndexText.length}/Filter/FlateDecode`;
-    const bytes = zlibSync(encodeLatin1(memberIndexText + memberText), { level: 1 });
+    const bytes = await deflateStructure([encodeLatin1(memberIndexText + memberText)], this.checkpoint);
     await this.writeStream(streamNumber, entries, createBytesBody(bytes));
   }
 

@@ -1,7 +1,6 @@
-import { Zlib } from 'fflate';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import type { OutputFile } from './OutputFile';
-import { concatenateChunks } from '../streams/StreamBody';
+import { deflateStructure } from '../streams/deflateChunks';
 
 const ROWS_PER_STEP = 1024;
 const FIELD_WIDTHS = [1, 5, 2];
@@ -34,6 +33,8 @@ export interface CrossReferenceSection {
 
 /** Groups the rows into runs of consecutive object numbers. */
 function groupSubsections(rows: CrossReferenceRow[]): { firstNumber: number; rows: CrossReferenceRow[] }[] {
+  // A whole file has no gaps, and is spared a pass over all of its rows.
+  if (rows[rows.length - 1]?.objectNumber === rows.length - 1) return [{ firstNumber: 0, rows }];
   const subsections: ReturnType<typeof groupSubsections> = [];
   let startIndex = 0;
   rows.forEach(({ objectNumber }, index) => {
@@ -87,6 +88,12 @@ function encodeStreamRows(rows: CrossReferenceRow[]): Uint8Array {
   return new Uint8Array(view.buffer);
 }
 
+function* encodeStreamChunks(rows: CrossReferenceRow[]): Generator<Uint8Array> {
+  for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
+    yield encodeStreamRows(rows.slice(index, index + ROWS_PER_STEP));
+  }
+}
+
 /** The stream itself takes the object number `section.size`. */
 export async function writeCrossReferenceStream(
   output: OutputFile,
@@ -101,16 +108,7 @@ export async function writeCrossReferenceStream(
     offsetOrStreamNumber: startOffset,
     generationOrIndex: 0,
   });
-  const chunks: Uint8Array[] = [];
-  const deflate = new Zlib({ level: 1 }, (chunk) => chunks.push(chunk));
-  for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
-    deflate.push(
-      encodeStreamRows(rows.slice(index, index + ROWS_PER_STEP)),
-      index + ROWS_PER_STEP >= rows.length,
-    );
-    await checkpoint.yieldIfDue();
-  }
-  const bytes = concatenateChunks(chunks);
+  const bytes = await deflateStructure(encodeStreamChunks(rows), checkpoint);
   const index = groupSubsections(rows).map(
     (subsection) => `${subsection.firstNumber} ${subsection.rows.length}`,
   );

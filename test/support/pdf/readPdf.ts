@@ -24,6 +24,8 @@ export async function readPdf(bytes: Uint8Array, password?: string): Promise<Par
   if (pdf.recoveredViaBruteForce) throw new Error('the cross-reference data is invalid');
   const containers = new Map<PdfObject, object>();
   const texts: string[] = [];
+  // @libpdf/core would try to decrypt the strings of the encryption dictionary.
+  const encryptNumber = Number(/\/Encrypt (\d+)/.exec(toText(bytes))?.[1]);
 
   function recordText(text: string): string {
     texts.push(text);
@@ -32,7 +34,8 @@ export async function readPdf(bytes: Uint8Array, password?: string): Promise<Par
 
   function convertObject(object: PdfObject | null): unknown {
     if (!object || object.type === 'null') return null;
-    if (object.type === 'ref') return convertObject(pdf.getObject(object));
+    if (object.type === 'ref')
+      return object.objectNumber === encryptNumber ? null : convertObject(pdf.getObject(object));
     if (object.type === 'name') return recordText(`/${object.value}`);
     if (object.type === 'string') return recordText(object.asString());
     if (object.type === 'number' || object.type === 'bool') return object.value;
@@ -48,10 +51,8 @@ export async function readPdf(bytes: Uint8Array, password?: string): Promise<Par
   }
 
   const size = Math.max(...[...toText(bytes).matchAll(/\/Size (\d+)/g)].map((match) => Number(match[1])));
-  const encryptNumber = Number(/\/Encrypt (\d+)/.exec(toText(bytes))?.[1]);
-  for (let objectNumber = 1; objectNumber < size; objectNumber++) {
-    if (objectNumber !== encryptNumber) convertObject(PdfRef.of(objectNumber, 0));
-  }
+
+  for (let objectNumber = 1; objectNumber < size; objectNumber++) convertObject(PdfRef.of(objectNumber, 0));
   return {
     catalog: convertObject(pdf.getCatalog()) as PdfValue,
     pages: pdf.getPages().map((page) => convertObject(page.ref) as PdfValue),

@@ -48,6 +48,7 @@ describe('reading a PDF', () => {
     ['one wrong offset', TEXT.replace(/\n52 1\n\d+/, '\n52 1\n0000000009')],
     ['no cross-reference table or trailer', `${TEXT.slice(0, TEXT.indexOf('xref'))}%%EOF`],
     ['a /Prev cycle', TEXT.replace('/Root', `/Prev ${TEXT.indexOf('xref')}/Root`)],
+    ['a /Root that is not the catalog', TEXT.replace('/Root 1', '/Root 4')],
     ['a missing endobj', TEXT.replace('endobj', '      ')],
     [
       'an indirect /Length',
