@@ -5,9 +5,9 @@ import type { ToolContext, ToolOutput } from '@/services/tools/ToolDefinition';
 import { encodeImage, hasTransparentPixels, openImageSource, type ImageSource } from './encodeImage';
 import { encodeWithinRange } from './encodeWithinRange';
 import { isOutputFormat } from './ImageInfo';
-import { getToolOutput, type EncodedImage } from './ImageJob';
+import { getToolOutput } from './ImageJob';
 import { MAX_PADDING_EXCESS_BYTES, padImage } from './padImage';
-import { copyWithoutMetadata } from './removeMetadata';
+import { prepareCopyWithoutMetadata, type ImageCopy } from './removeMetadata';
 import { getSizeRange } from './sizeRange';
 
 const QUALITIES: Record<CompressionLevel, number> = { low: 0.75, medium: 0.55, high: 0.35 };
@@ -20,7 +20,7 @@ interface Compression {
   source: ImageSource;
   format: ImageFormat;
   /** The input without its metadata. Null when the input's format cannot be written. */
-  copy: EncodedImage | null;
+  copy: ImageCopy | null;
 }
 
 async function getOutputFormat(context: CompressContext, source: ImageSource): Promise<ImageFormat> {
@@ -36,7 +36,10 @@ async function compressByLevel(
   const image = await encodeImage(context, source, format, QUALITIES[context.options.compressionLevel]);
   if (copy && image.sizeBytes > (1 - MIN_SAVING_RATIO) * copy.sizeBytes) {
     const isPngToPng = copy.format === 'png' && format === 'png';
-    return { ...getToolOutput(copy), notice: isPngToPng ? 'pngNotSmaller' : 'alreadySmall' };
+    return {
+      ...getToolOutput(await copy.writeFile()),
+      notice: isPngToPng ? 'pngNotSmaller' : 'alreadySmall',
+    };
   }
   if (image.sizeBytes <= source.info.sizeBytes) return getToolOutput(image);
   // A HEIC or AVIF is often smaller than its JPG, and no copy can take the JPG's place.
@@ -54,7 +57,8 @@ async function compressToRange(
   const { minSizeBytes, maxSizeBytes } = getSizeRange(context.options);
   const fittingCopy = copy && copy.sizeBytes <= maxSizeBytes ? copy : null;
 
-  async function getCopyOutput(image: EncodedImage): Promise<ToolOutput> {
+  async function getCopyOutput({ writeFile }: ImageCopy): Promise<ToolOutput> {
+    const image = await writeFile();
     if (image.sizeBytes < minSizeBytes) return getToolOutput(await padImage(context, image, minSizeBytes));
     return { ...getToolOutput(image), notice: 'alreadySmall' };
   }
@@ -82,7 +86,7 @@ export async function compressImage(context: CompressContext): Promise<ToolOutpu
   const source = await openImageSource(context, context.inputs[0].path);
   const { path, info } = source;
   const copy = isOutputFormat(info.format)
-    ? await copyWithoutMetadata(context, path, { ...info, format: info.format })
+    ? await prepareCopyWithoutMetadata(context, path, { ...info, format: info.format })
     : null;
   const compression = { source, copy, format: await getOutputFormat(context, source) };
   const { minSizeKb, maxSizeKb } = context.options;

@@ -99,15 +99,24 @@ const PARTS_READERS: Record<ImageFormat, PartsReader> = {
   webp: readWebpParts,
 };
 
-/** Copies the image data unchanged. Of the metadata, only the orientation and the colour profile are kept. */
-export async function copyWithoutMetadata(
+export interface ImageCopy extends Pick<EncodedImage, 'format' | 'sizeBytes'> {
+  writeFile(): Promise<EncodedImage>;
+}
+
+/** Measures a copy with unchanged image data. Of the metadata, only the orientation and the colour profile are kept. */
+export async function prepareCopyWithoutMetadata(
   job: ImageJob,
   path: FilePath,
   { format, orientation, widthPx, heightPx }: ImageInfo & { format: ImageFormat },
-): Promise<EncodedImage> {
+): Promise<ImageCopy> {
   const exif = orientation === UPRIGHT_ORIENTATION ? null : createOrientationExif(orientation);
   const parts = await withFileSource(job.services.fileStore, path, (source) =>
     PARTS_READERS[format](source, exif, job.checkpoint),
   );
-  return { ...(await writeParts(job, path, parts, format)), format, imageSize: { widthPx, heightPx } };
+  const imageSize = { widthPx, heightPx };
+  return {
+    format,
+    sizeBytes: getPartsLength(parts),
+    writeFile: async () => ({ ...(await writeParts(job, path, parts, format)), format, imageSize }),
+  };
 }
