@@ -12,7 +12,7 @@ import { findPlacements, type LinearMatrix, type Placement } from './findPlaceme
 /** The largest size at which each image is drawn. Infinity stands for a size that is not known. */
 export type DisplayedSizes = Map<PDFStream, Size>;
 
-const MAX_CONTENT_LENGTH = 256 * 1024;
+const MAX_CONTENT_LENGTH = 64 * 1024;
 const MAX_FORM_DEPTH = 32;
 const UNKNOWN_SIZE: Size = { width: Infinity, height: Infinity };
 

@@ -2,6 +2,14 @@ import { PDFName } from 'pdf-lib/cjs';
 import { getOutput, runTool, services } from '@/test/services/image/imageToolHarness';
 import { createPhoto, createQuadrantImage, readPixel } from '@/test/support/imageFixtures';
 import {
+  drawPdf,
+  getMeanDifference,
+  readPageTexts,
+  renderPage,
+  setPageContent,
+} from '@/test/support/pdf/renderPdf';
+import { runPdfTool } from '@/test/support/pdf/runPdfTool';
+import {
   asFlate,
   asJpeg,
   asMaskedJpeg,
@@ -10,13 +18,6 @@ import {
   readPhoto,
   type CreateImage,
 } from './compressionFixtures';
-import {
-  buildPdf,
-  getMeanDifference,
-  readPageTexts,
-  renderPage,
-  setPageContent,
-} from '../contentToolSupport';
 
 const largePhoto = createPhoto(2400, 1800);
 const scan = createImagePdf(asJpeg(largePhoto.clone()));
@@ -93,7 +94,7 @@ describe('by level', () => {
   });
 
   it('uses the largest size at which an image is drawn, also inside a form', async () => {
-    const input = buildPdf(async (pdf) => {
+    const input = drawPdf(async (pdf) => {
       const { context } = pdf;
       const imageRef = await asJpeg(largePhoto.clone())(context);
       const formEntries = { Subtype: 'Form', BBox: [0, 0, 999, 999], Matrix: [2, 0, 0, 2, 0, 0] };
@@ -128,7 +129,7 @@ describe('by level', () => {
   });
 
   it('deflates uncompressed content and keeps it as text', async () => {
-    const input = buildPdf((pdf) => {
+    const input = drawPdf((pdf) => {
       const page = pdf.addPage();
       page.node.setFontDictionary(
         PDFName.of('F'),
@@ -139,6 +140,16 @@ describe('by level', () => {
     const { bytes } = await compress(input);
     expect(bytes.length).toBeLessThan(3000);
     expect(await readPageTexts(bytes)).toEqual(['Balance']);
+  });
+
+  it('ends as cancelled when the signal is aborted between two images', async () => {
+    const controller = new AbortController();
+    const input = await createImagePdf(asJpeg(createPhoto()), asFlate(createPhoto()));
+    const result = await runPdfTool('compressPdf', [input], {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
+    expect(result).toMatchObject({ state: 'cancelled', outputs: [] });
   });
 
   it('returns a copy with a notice when nothing is gained', async () => {

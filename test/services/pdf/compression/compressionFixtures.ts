@@ -2,7 +2,7 @@ import { PDF, type PdfRef, type PdfStream } from '@libpdf/core';
 import { deflateSync } from 'node:zlib';
 import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
 import type { Sharp } from 'sharp';
-import { buildPdf, setPageContent } from '../contentToolSupport';
+import { drawPdf, setPageContent } from '@/test/support/pdf/renderPdf';
 
 export type Entries = NonNullable<Parameters<PDFContext['stream']>[1]>;
 export type CreateImage = (context: PDFContext) => Promise<PDFRef>;
@@ -40,7 +40,7 @@ export function asMaskedJpeg(image: Sharp, createMask: CreateImage): CreateImage
 
 /** One page of 8 x 6 inches for each image, which fills it. A 2400 x 1800 image has 300 dpi. */
 export function createImagePdf(...images: CreateImage[]): Promise<Uint8Array> {
-  return buildPdf(async (pdf) => {
+  return drawPdf(async (pdf) => {
     for (const createPageImage of images) {
       const page = pdf.addPage([576, 432]);
       page.node.setXObject(pdf.context.obj('Photo'), await createPageImage(pdf.context));

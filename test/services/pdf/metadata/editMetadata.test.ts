@@ -2,7 +2,7 @@ import { PDF, type PdfRef, type PdfStream } from '@libpdf/core';
 import { PDFString } from 'pdf-lib/cjs';
 import { readPdfMetadata } from '@/services/pdf/metadata/readPdfMetadata';
 import { getOutput, services, writeInput } from '@/test/services/image/imageToolHarness';
-import { buildPdf } from '../contentToolSupport';
+import { drawPdf } from '@/test/support/pdf/renderPdf';
 
 const OLD_INFO = { Title: 'OldTitle', Author: 'OldAuthor', Subject: 'OldSubject', Keywords: 'OldKeyword' };
 const CLEARED = { title: '', author: '', subject: '', keywords: '' };
@@ -17,7 +17,7 @@ const OLD_XMP = `<?xpacket begin="" id="W5M0MpCehiHzreSzNTczkc9d"?>
 </rdf:Description></rdf:RDF></x:xmpmeta><?xpacket end="w"?>`;
 
 function createPdf({ info, xmp }: { info?: Record<string, string>; xmp?: string }): Promise<Uint8Array> {
-  return buildPdf((pdf) => {
+  return drawPdf((pdf) => {
     const { context, catalog } = pdf;
     pdf.addPage();
     const entries = Object.entries(info ?? {}).map(([key, value]) => [key, PDFString.of(value)]);

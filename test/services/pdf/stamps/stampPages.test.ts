@@ -5,26 +5,26 @@ import { getWatermarkMatrix } from '@/services/pdf/stamps/stampPlacement';
 import { formatSvgPath } from '@/services/pdf/stamps/TextOutline';
 import { getOutput, runTool, services } from '@/test/services/image/imageToolHarness';
 import {
-  buildPdf,
+  drawPdf,
   getGraySamples,
   getInkPosition,
   getMeanDifference,
   readPageTexts,
   renderPage,
   setPageContent,
-} from '../contentToolSupport';
+} from '@/test/support/pdf/renderPdf';
 
 const TEXT = 'गोपनीय ₹500 DRAFT';
 
 function createBlankPdf(pageCount = 1, content = ''): Promise<Uint8Array> {
-  return buildPdf((pdf) => {
+  return drawPdf((pdf) => {
     for (let index = 0; index < pageCount; index += 1) setPageContent(pdf.addPage([400, 600]), content);
   });
 }
 
 /** Displays as 400 x 600 points, like `createBlankPdf`. */
 function createRotatedPdf(angleDegrees: number): Promise<Uint8Array> {
-  return buildPdf((pdf) => {
+  return drawPdf((pdf) => {
     const page = pdf.addPage([900, 900]);
     const [width, height] = angleDegrees % 180 === 0 ? [400, 600] : [600, 400];
     page.setCropBox(70, 130, width, height);
@@ -66,7 +66,7 @@ describe.each([
 
   it('looks the same with a /CropBox that is reversed and exceeds the /MediaBox', async () => {
     await expectSameAsOnBlankPage(
-      await buildPdf((pdf) => pdf.addPage([400, 600]).setCropBox(500, 700, -600, -800)),
+      await drawPdf((pdf) => pdf.addPage([400, 600]).setCropBox(500, 700, -600, -800)),
     );
   });
 
@@ -80,7 +80,7 @@ describe.each([
   });
 
   it('keeps the text of the page', async () => {
-    const input = await buildPdf((pdf) => pdf.addPage().drawText('Balance', { x: 200, y: 200 }));
+    const input = await drawPdf((pdf) => pdf.addPage().drawText('Balance', { x: 200, y: 200 }));
     expect((await readPageTexts((await getOutput(toolId, input, options)).bytes))[0]).toContain('Balance');
   });
 });
@@ -148,7 +148,7 @@ describe('addPageNumbers', () => {
   });
 
   it('writes only streams into /Contents when the page referred to a missing object', async () => {
-    const input = await buildPdf((pdf) =>
+    const input = await drawPdf((pdf) =>
       pdf.addPage().node.set(pdf.context.obj('Contents'), pdf.context.nextRef()),
     );
     const { bytes } = await getOutput('addPageNumbers', input);
@@ -156,7 +156,7 @@ describe('addPageNumbers', () => {
   });
 
   it('numbers a page that has neither contents nor resources', async () => {
-    const input = await buildPdf((pdf) => pdf.addPage().node.delete(pdf.context.obj('Resources')));
+    const input = await drawPdf((pdf) => pdf.addPage().node.delete(pdf.context.obj('Resources')));
     expect(await readPageTexts((await getOutput('addPageNumbers', input)).bytes)).toEqual(['1']);
   });
 });

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 let libraryPromise: Promise<PDFiumLibrary> | undefined;
 
 /** Without object streams, so that the input's strings are visible in its bytes. */
-export async function buildPdf(build: (pdf: PDFDocument) => unknown): Promise<Uint8Array> {
+export async function drawPdf(build: (pdf: PDFDocument) => unknown): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   await build(pdf);
   return pdf.save({ useObjectStreams: false });
