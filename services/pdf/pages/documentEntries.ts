@@ -7,7 +7,7 @@ import { buildTree, NAME_TREE, readTree } from '../trees';
 import { getUniqueName, type Assembly } from './Assembly';
 import type { DestinationMapper } from './destinations';
 
-/** Signature data, and private data from which the authoring program restores every original page. */
+/** Entries that hold only for the original pages: signatures, private editing data, and XFA or portfolio views. */
 const WHOLE_DOCUMENT_KEYS = [
   'Perms',
   'DSS',
@@ -16,6 +16,7 @@ const WHOLE_DOCUMENT_KEYS = [
   'SpiderInfo',
   'DPartRoot',
   'NeedsRendering',
+  'Collection',
 ];
 /** The name trees that do not list pages or their content. */
 const DOCUMENT_NAME_TREES = ['EmbeddedFiles', 'JavaScript', 'AP', 'Renditions', 'AlternatePresentations'];

@@ -36,6 +36,7 @@ async function readTable(
   startOffset: number,
 ): Promise<PDFDict> {
   let objectNumber = 0;
+  let isFirstEntry = true;
   for (let offset = startOffset; offset < source.length;) {
     await checkpoint.yieldIfDue();
     const text = source.readText(offset, TABLE_WINDOW_LENGTH + MAX_LINE_LENGTH);
@@ -43,6 +44,9 @@ async function readTable(
     while (TABLE_LINE_PATTERN.lastIndex < TABLE_WINDOW_LENGTH) {
       const line = TABLE_LINE_PATTERN.exec(text);
       if (!line) throw createCorruptFileError(`invalid cross-reference table at offset=${startOffset}`);
+      // Some scanners number the table from 1 although it starts with the entry of object 0.
+      if (objectNumber === 1 && line[2] === '65535' && line[3] === 'f' && isFirstEntry) objectNumber = 0;
+      if (line[3]) isFirstEntry = false;
       if (line[3] === 'n') addLocation(objectNumber++, createFileLocation(Number(line[1]), Number(line[2])));
       else if (line[3] === 'f') addLocation(objectNumber++, FREE_LOCATION);
       else if (line[1]) objectNumber = Number(line[1]);

@@ -74,6 +74,11 @@ describe('reading a PDF', () => {
     expect(await readPageTexts(text)).toEqual(['Page 1', 'Page 2']);
   });
 
+  it('reads a table that is numbered from 1 in place of 0', async () => {
+    const text = appendSection(TEXT.replace(/\n0 1\n(.*\n)1 1\n/, '\n1 2\n$1'), { 100: 'null' });
+    expect(await readPageTexts(text)).toEqual(['Page 1', 'Page 2']);
+  });
+
   it('gives a page that is listed twice two page objects', async () => {
     expect(await readPageTexts(TEXT.replace('12 0 R]', '11 0 R]'))).toEqual(['Page 1', 'Page 1']);
   });
