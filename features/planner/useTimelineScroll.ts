@@ -14,7 +14,7 @@ interface TimelineScrollOptions {
 
 type TimelineScrollProps = ScrollViewProps & { ref: RefObject<ScrollView | null> };
 
-/** Scrolls to `initialMin` once, and afterwards to added blocks when none of them is visible. */
+/** Scrolls to `initialMin` on opening and after a template is applied, and to a block added out of view. */
 export function useTimelineScroll({
   blocks,
   getOffset,
@@ -25,19 +25,27 @@ export function useTimelineScroll({
   const viewportRef = useRef({ top: 0, height: 0 });
   const knownIdsRef = useRef<Set<string>>(null);
 
+  /** Leaves an hour above `minuteOfDay`, and up to another so that the top edge does not cut a title. */
+  function scrollToMinute(minuteOfDay: number, animated: boolean): void {
+    const offset = getOffset(minuteOfDay) - HOUR_HEIGHT;
+    const cutOffsets = blocks
+      .map((block) => getOffset(block.startMin))
+      .filter((blockOffset) => blockOffset > offset - HOUR_HEIGHT && blockOffset < offset);
+    ref.current?.scrollTo({ y: Math.max(0, cutOffsets.at(-1) ?? offset), animated });
+  }
+
+  function isVisible({ startMin }: Block): boolean {
+    const { top, height } = viewportRef.current;
+    // The floating button and the tab bar cover the bottom of the viewport.
+    return getOffset(startMin) >= top && getOffset(startMin) <= top + height - 2 * HOUR_HEIGHT;
+  }
+
   const revealBlocks = useEffectEvent(() => {
     const knownIds = knownIdsRef.current;
     knownIdsRef.current = new Set(blocks.map((block) => block.id));
-    if (!knownIds) {
-      ref.current?.scrollTo({ y: Math.max(0, getOffset(initialMin) - HOUR_HEIGHT), animated: false });
-      return;
-    }
-    const { top, height } = viewportRef.current;
-    const offsets = blocks.filter(({ id }) => !knownIds.has(id)).map((block) => getOffset(block.startMin));
-    // The floating button and the tab bar cover the bottom of the viewport.
-    const isAnyVisible = offsets.some((offset) => offset >= top && offset <= top + height - 2 * HOUR_HEIGHT);
-    if (offsets[0] !== undefined && !isAnyVisible)
-      ref.current?.scrollTo({ y: Math.max(0, offsets[0] - HOUR_HEIGHT) });
+    const [addedBlock, ...otherAddedBlocks] = blocks.filter(({ id }) => !knownIds?.has(id));
+    if (!knownIds || otherAddedBlocks.length > 0) scrollToMinute(initialMin, false);
+    else if (addedBlock && !isVisible(addedBlock)) scrollToMinute(addedBlock.startMin, true);
   });
 
   useEffect(() => {

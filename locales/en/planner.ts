@@ -38,6 +38,7 @@ export const planner = {
     commonActivities: 'Common activities',
     title: 'Title',
     titlePlaceholder: 'What will you do?',
+    invalid: 'Not saved yet. Check the field marked in red.',
     titleRequired: 'Give this block a title.',
     tooLong: 'Use up to %{count} characters.',
     date: 'Date',

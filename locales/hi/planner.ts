@@ -39,6 +39,7 @@ export const planner: typeof english = {
     commonActivities: 'रोज़ के काम',
     title: 'नाम',
     titlePlaceholder: 'क्या करना है?',
+    invalid: 'अभी सेव नहीं हुआ। लाल निशान वाली जगह जाँच लें।',
     titleRequired: 'इस ब्लॉक का नाम लिखें।',
     tooLong: 'ज़्यादा से ज़्यादा %{count} अक्षर लिखें।',
     date: 'तारीख़',

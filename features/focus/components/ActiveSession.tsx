@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
@@ -16,11 +16,17 @@ import { useNow } from '@/hooks/useNow';
 import { useFeatureStore, useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getMinuteOfDay, MS_PER_MINUTE } from '@/utils/calendarDate';
+import { clamp } from '@/utils/clamp';
 import { formatCountdown, getElapsedMs, getEndTime, getRemainingMs } from '../focusRules';
 import type { FocusSession } from '../focusSession';
 import { createFocusStore } from '../focusStore';
 import { useSessionBlock } from '../useSessionBlock';
 import { FocusDial } from './FocusDial';
+
+// A smaller dial on a short screen leaves room for the checklist.
+const DIAL_HEIGHT_RATIO = 0.32;
+const MIN_DIAL_SIZE = 224;
+const MAX_DIAL_SIZE = 290;
 
 interface ActiveSessionProps {
   session: FocusSession;
@@ -94,6 +100,7 @@ export function ActiveSession({ session, isOtherBlockRequested }: ActiveSessionP
 
 function Countdown({ session }: { session: FocusSession }): ReactNode {
   const { t, formatDuration, formatTime } = useTranslation();
+  const { height } = useWindowDimensions();
   const remainingMs = getRemainingMs(session, useNow('second'));
   const endTime = getEndTime(session);
   const caption = endTime
@@ -103,7 +110,7 @@ function Countdown({ session }: { session: FocusSession }): ReactNode {
   const timeLeft = t('focus.timeLeft', { duration: formatDuration(Math.ceil(remainingMs / MS_PER_MINUTE)) });
   return (
     <FocusDial
-      size={260}
+      size={clamp(height * DIAL_HEIGHT_RATIO, MIN_DIAL_SIZE, MAX_DIAL_SIZE)}
       progress={remainingMs / (session.plannedMin * MS_PER_MINUTE)}
       value={formatCountdown(remainingMs)}
       caption={caption}

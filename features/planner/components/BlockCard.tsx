@@ -28,12 +28,19 @@ interface BlockCardProps {
   block: Block;
   frame: ViewStyle;
   isOverlapping: boolean;
-  isCurrent: boolean;
+  /** The height from the card's top to the now line. Undefined unless the block is in progress. */
+  elapsedHeight: number | undefined;
   /** Reports the height that the card's content needs. */
   onMeasure(minHeight: number): void;
 }
 
-export function BlockCard({ block, frame, isOverlapping, isCurrent, onMeasure }: BlockCardProps): ReactNode {
+export function BlockCard({
+  block,
+  frame,
+  isOverlapping,
+  elapsedHeight,
+  onMeasure,
+}: BlockCardProps): ReactNode {
   const translation = useTranslation();
   const { t } = translation;
   const { colors, colorScheme } = useTheme();
@@ -49,8 +56,9 @@ export function BlockCard({ block, frame, isOverlapping, isCurrent, onMeasure }:
     isOverlapping && t('planner.block.overlaps'),
   ];
   const isDark = colorScheme === 'dark';
+  const isCurrent = elapsedHeight !== undefined;
   const surfaceStyle = {
-    backgroundColor: withOpacity(block.color, isDark ? 0.26 : 0.12),
+    backgroundColor: withOpacity(block.color, isDark ? 0.22 : 0.11),
     borderColor: withOpacity(block.color, isCurrent ? 1 : 0),
   };
 
@@ -68,8 +76,16 @@ export function BlockCard({ block, frame, isOverlapping, isCurrent, onMeasure }:
         accessibilityHint={t('planner.block.hint')}
         onPress={() => navigation.navigate('BlockEditor', { date: block.date, blockId: block.id })}
         onLongPress={() => deleteWithUndo(block)}
-        style={[styles.card, { backgroundColor: colors.background }]}
+        style={[styles.card, { backgroundColor: colors.card }]}
       >
+        {isCurrent && (
+          <View
+            style={{
+              height: Math.max(0, elapsedHeight - VERTICAL_GAP),
+              backgroundColor: withOpacity(block.color, isDark ? 0.2 : 0.07),
+            }}
+          />
+        )}
         <View style={[styles.surface, surfaceStyle]} />
         <View
           onLayout={measureContent}
@@ -107,13 +123,7 @@ export function BlockCard({ block, frame, isOverlapping, isCurrent, onMeasure }:
 function BlockTitle({ block, size }: { block: Block; size: 'body' | 'caption' }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text
-      size={size}
-      weight="semibold"
-      numberOfLines={2}
-      color={block.done ? 'textSecondary' : 'text'}
-      style={block.done && styles.doneTitle}
-    >
+    <Text size={size} weight="semibold" numberOfLines={2} color={block.done ? 'textSecondary' : 'text'}>
       {getBlockTitle(block, t)}
     </Text>
   );
@@ -165,7 +175,6 @@ const styles = StyleSheet.create({
   wide: { flexDirection: 'row', gap: spacing.sm, paddingRight: MIN_TOUCH_SIZE - spacing.sm },
   texts: { flex: 1, marginTop: -2 },
   narrow: { alignItems: 'flex-start', gap: spacing.xs },
-  doneTitle: { textDecorationLine: 'line-through' },
   check: { position: 'absolute', top: VERTICAL_GAP + 1, right: spacing.xs },
   checklist: { position: 'absolute', left: spacing.sm, marginTop: VERTICAL_GAP + spacing.xs },
   belowTitle: { left: ICON_SIZE + 2 * spacing.sm },

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { EditorScreen } from '@/components/EditorScreen';
 import { IconSquare } from '@/components/IconSquare';
 import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/Toast';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
 import { useFeatureStore, useServices } from '@/hooks/useRuntime';
@@ -35,7 +36,11 @@ export function BlockForm({ initialValues, storedBlock }: BlockFormProps): React
   const fieldsProps = { values, errors, onChange: setValues };
 
   async function saveForm(): Promise<boolean> {
-    if (!validate()) return false;
+    if (!validate()) {
+      // The invalid field may be scrolled out of view.
+      showToast({ tone: 'warning', message: t('planner.editor.invalid') });
+      return false;
+    }
     return reportResult(await saveEdit(buildBlocks(values, storedBlock, clock.getNow()), storedBlock));
   }
 

@@ -27,7 +27,11 @@ export function BlockGroup({ group, getOffset, nowMin, onMeasure }: BlockGroupPr
       key={block.id}
       block={block}
       isOverlapping={columnCount > 1}
-      isCurrent={nowMin !== undefined && isInProgress(block, nowMin)}
+      elapsedHeight={
+        nowMin !== undefined && isInProgress(block, nowMin)
+          ? getOffset(nowMin) - getOffset(block.startMin)
+          : undefined
+      }
       onMeasure={(minHeight) => onMeasure(block.id, minHeight)}
       frame={{
         top: getOffset(block.startMin) - groupTop,

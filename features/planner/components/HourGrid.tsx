@@ -8,7 +8,7 @@ import type { TimeRange } from '../block';
 import { findFreeMinute } from '../freeTime';
 import type { TimeScale } from '../timeScale';
 
-export const HOUR_LABEL_WIDTH = 62;
+export const HOUR_LABEL_WIDTH = 66;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 interface HourGridProps {

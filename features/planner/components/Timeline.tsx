@@ -41,11 +41,15 @@ export function Timeline({ date, blocks, onAddBlock }: TimelineProps): ReactNode
   const nowStyle = { backgroundColor: colors.highlight };
 
   return (
-    <ScrollContent hasFloatingButton {...scrollProps}>
+    <ScrollContent
+      hasFloatingButton
+      style={[styles.scroller, { borderColor: colors.border }]}
+      {...scrollProps}
+    >
       <View style={[styles.day, { height: getOffset(MINUTES_PER_DAY) }]} onLayout={() => setIsLaidOut(true)}>
         <HourGrid blocks={blocks} getOffset={getOffset} onAddBlock={onAddBlock} />
         <View style={styles.blocks}>
-          {/* Below the cards, so that it never strikes through a title. */}
+          {/* Below the cards, so that it never strikes through a title. A card shades its elapsed part. */}
           {nowMin !== undefined && (
             <View testID="nowLine" style={[styles.nowLine, nowStyle, { top: getOffset(nowMin) }]}>
               <View style={[styles.nowDot, nowStyle]} />
@@ -69,11 +73,12 @@ export function Timeline({ date, blocks, onAddBlock }: TimelineProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  scroller: { borderTopWidth: 1 },
   day: { marginLeft: -spacing.md },
   blocks: { flex: 1, marginLeft: HOUR_LABEL_WIDTH, pointerEvents: 'box-none' },
   nowLine: {
     position: 'absolute',
-    left: -spacing.xs,
+    left: -spacing.xs - 1,
     right: -spacing.lg,
     height: 2,
     justifyContent: 'center',

@@ -84,7 +84,7 @@ export function WeekStrip({ date, onDateChange }: WeekStripProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', gap: 2, paddingBottom: spacing.xs },
+  week: { flexDirection: 'row', gap: 2 },
   day: { flex: 1, alignItems: 'center', borderRadius: radius.button, paddingVertical: spacing.xs + 1 },
   dot: { width: 4, height: 4, borderRadius: radius.full },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DatePrompt } from '@/components/DateTimePrompt';
 import { FloatingButton } from '@/components/FloatingButton';
 import type { HeaderAction } from '@/components/HeaderButton';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import type { PlannerSectionProps } from '@/constants/routes';
+import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useCollection } from '@/hooks/useRecords';
@@ -48,14 +50,16 @@ export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectio
   const toolbar = (
     <>
       {sectionSwitcher}
-      <WeekStrip date={date} onDateChange={onDateChange} />
-      {isReady && blocks.length === 0 && (
-        <Notice
-          icon="calendar-plus"
-          message={t('planner.day.empty')}
-          action={{ label: t('planner.day.applyTemplate'), onPress: openTemplates }}
-        />
-      )}
+      <View style={styles.week}>
+        <WeekStrip date={date} onDateChange={onDateChange} />
+        {isReady && blocks.length === 0 && (
+          <Notice
+            icon="calendar-plus"
+            message={t('planner.day.empty')}
+            action={{ label: t('planner.day.applyTemplate'), onPress: openTemplates }}
+          />
+        )}
+      </View>
     </>
   );
 
@@ -95,3 +99,7 @@ export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectio
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  week: { gap: spacing.sm, paddingBottom: spacing.sm },
+});
