@@ -63,3 +63,13 @@ test('the timeline scrolls to a block that is added out of view', async ({ app }
   await addBlock(app, 'Sleep', '22:30', '00:00');
   await expect(app.getText('Sleep')).toBeInViewport();
 });
+
+test('a swipe on the week strip moves to the next week', async ({ app, page }) => {
+  await openPlanner(app);
+  await page.getByRole('radio', { name: 'Friday, 15 January' }).hover();
+  await page.mouse.down();
+  const { x, y } = (await page.getByRole('radio', { name: 'Tuesday, 12 January' }).boundingBox())!;
+  await page.mouse.move(x, y + 20, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('radio', { name: 'Monday, 18 January' })).toBeChecked();
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -8,9 +8,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { clamp } from '@/utils/clamp';
 
-const PLOT_HEIGHT = 104;
+const PLOT_HEIGHT = 120;
 const VALUE_LABEL_HEIGHT = 22;
-const MIN_BAR_HEIGHT = 3;
+const MIN_BAR_HEIGHT = 4;
+const DASH_HEIGHT = 1;
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_LABELLED_BAR_COUNT = 7;
 
@@ -54,18 +55,8 @@ export function BarChart({
 
   function renderBar({ date, value }: Bar, index: number): ReactNode {
     const isSelected = index === selectedIndex;
-    if (value === null) {
-      return (
-        <Circle
-          key={date}
-          cx={`${(index + 0.5) * columnPercent}%`}
-          cy={PLOT_HEIGHT - 2}
-          r={isSelected ? 2 : 1.5}
-          fill={isSelected ? colors.text : colors.outline}
-        />
-      );
-    }
-    const height = getHeight(value);
+    // A day without a value gets a grey dash, which is thinner than the bar for 0.
+    const height = value === null ? DASH_HEIGHT : getHeight(value);
     return (
       <Rect
         key={date}
@@ -74,8 +65,8 @@ export function BarChart({
         width={`${BAR_WIDTH_RATIO * columnPercent}%`}
         height={height}
         rx={Math.min(hasLabels ? 7 : 3, height / 2)}
-        fill={color}
-        fillOpacity={isSelected ? 1 : 0.5}
+        fill={value === null ? colors.outline : color}
+        fillOpacity={isSelected ? 1 : 0.62}
       />
     );
   }
@@ -98,6 +89,15 @@ export function BarChart({
     >
       <View style={[styles.chart, hasLabels && styles.belowValues]}>
         <Svg width="100%" height={PLOT_HEIGHT}>
+          {!hasLabels && (
+            <Rect
+              x={`${selectedIndex * columnPercent}%`}
+              width={`${columnPercent}%`}
+              height={PLOT_HEIGHT}
+              rx={3}
+              fill={colors.border}
+            />
+          )}
           {bars.map(renderBar)}
         </Svg>
         {hasLabels && (

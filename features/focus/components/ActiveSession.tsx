@@ -3,15 +3,12 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { showToast } from '@/components/Toast';
-import { spacing } from '@/constants/theme';
-import { BlockSummary } from '@/features/planner/components/BlockSummary';
 import { useNow } from '@/hooks/useNow';
 import { useFeatureStore, useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -20,8 +17,8 @@ import { clamp } from '@/utils/clamp';
 import { formatCountdown, getElapsedMs, getEndTime, getRemainingMs } from '../focusRules';
 import type { FocusSession } from '../focusSession';
 import { createFocusStore } from '../focusStore';
-import { useSessionBlock } from '../useSessionBlock';
 import { FocusDial } from './FocusDial';
+import { SessionBlockCard } from './SessionBlockCard';
 
 // A smaller dial on a short screen leaves room for the checklist.
 const DIAL_HEIGHT_RATIO = 0.32;
@@ -38,7 +35,6 @@ export function ActiveSession({ session, isOtherBlockRequested }: ActiveSessionP
   const { t, formatDuration } = useTranslation();
   const { clock } = useServices();
   const { applyAction } = useFeatureStore(createFocusStore);
-  const block = useSessionBlock(session);
   const isScreenVisible = useIsFocused();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const isRunning = session.state === 'running';
@@ -78,11 +74,7 @@ export function ActiveSession({ session, isOtherBlockRequested }: ActiveSessionP
         <View style={styles.dial}>
           <Countdown session={session} />
         </View>
-        {block && (
-          <Card style={styles.block}>
-            <BlockSummary block={block} />
-          </Card>
-        )}
+        <SessionBlockCard session={session} />
       </ScrollContent>
       {isRunning && isScreenVisible && <KeepAwake />}
       {isConfirmingStop && (
@@ -128,6 +120,5 @@ function KeepAwake(): ReactNode {
 
 const styles = StyleSheet.create({
   dial: { flexGrow: 1, justifyContent: 'center' },
-  block: { paddingVertical: spacing.xs },
   mainButton: { flex: 1 },
 });

@@ -4,8 +4,8 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import { fontSize } from '@/constants/theme';
 
-// A countdown with hours has two more characters than the ring holds at the timer size.
-const MAX_FULL_SIZE_LENGTH = 5;
+// The font size of a one-character value that fills the dial's width, relative to the dial's size.
+const FONT_SIZE_RATIO = 1.1;
 
 interface FocusDialProps {
   size: number;
@@ -19,6 +19,7 @@ interface FocusDialProps {
 }
 
 export function FocusDial({ size, progress, value, caption, label, isPaused }: FocusDialProps): ReactNode {
+  const valueSize = Math.min(fontSize.timer, Math.round((size * FONT_SIZE_RATIO) / value.length));
   return (
     <View accessible role="timer" aria-label={label} style={styles.dial}>
       <ProgressRing
@@ -32,7 +33,7 @@ export function FocusDial({ size, progress, value, caption, label, isPaused }: F
           size="timer"
           maxFontSizeMultiplier={1}
           color={isPaused ? 'textSecondary' : 'text'}
-          style={[styles.value, value.length > MAX_FULL_SIZE_LENGTH && styles.longValue]}
+          style={[styles.value, { fontSize: valueSize, lineHeight: Math.round(valueSize * 1.2) }]}
         >
           {value}
         </Text>
@@ -46,6 +47,5 @@ export function FocusDial({ size, progress, value, caption, label, isPaused }: F
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center' },
-  value: { fontVariant: ['tabular-nums'], letterSpacing: -1, lineHeight: 68 },
-  longValue: { fontSize: fontSize.timer * 0.8 },
+  value: { fontVariant: ['tabular-nums'], letterSpacing: -1 },
 });

@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Screen } from '@/components/Screen';
@@ -12,7 +11,6 @@ import { spacing } from '@/constants/theme';
 import type { Block } from '@/features/planner/block';
 import { canBeDone } from '@/features/planner/blockRules';
 import { getBlockTitle } from '@/features/planner/blockText';
-import { BlockSummary } from '@/features/planner/components/BlockSummary';
 import { createPlannerStore } from '@/features/planner/plannerStore';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureStore } from '@/hooks/useRuntime';
@@ -21,6 +19,7 @@ import { playSuccessHaptic } from '@/utils/playSuccessHaptic';
 import type { FocusSession } from '../focusSession';
 import { createFocusStore } from '../focusStore';
 import { useSessionBlock } from '../useSessionBlock';
+import { SessionBlockCard } from './SessionBlockCard';
 
 export function SessionResult({ session }: { session: FocusSession }): ReactNode {
   const { t, formatDuration } = useTranslation();
@@ -72,11 +71,7 @@ export function SessionResult({ session }: { session: FocusSession }): ReactNode
             {t('focus.completedMessage', { duration })}
           </Text>
         </View>
-        {block && (
-          <Card style={styles.block}>
-            <BlockSummary block={block} />
-          </Card>
-        )}
+        <SessionBlockCard session={session} />
       </ScrollContent>
     </Screen>
   );
@@ -85,5 +80,4 @@ export function SessionResult({ session }: { session: FocusSession }): ReactNode
 const styles = StyleSheet.create({
   result: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   heading: { marginTop: spacing.md },
-  block: { paddingVertical: spacing.xs },
 });

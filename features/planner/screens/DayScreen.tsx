@@ -15,7 +15,7 @@ import { useCollection } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { blockDayCollection } from '../block';
 import { describeCompletion } from '../blockText';
-import { getCompletion } from '../completion';
+import { formatPercent, getCompletion } from '../completion';
 import { Timeline } from '../components/Timeline';
 import { WeekStrip } from '../components/WeekStrip';
 import { useBlocks } from '../useBlocks';
@@ -66,7 +66,7 @@ export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectio
   return (
     <Screen
       title={formatRelativeDate(date, today)}
-      subtitle={isLoading ? t('common.loading') : describeCompletion(getCompletion(blocks), t)}
+      subtitle={isReady ? describeCompletion(getCompletion(blocks), t) : formatPercent(null)}
       actions={actions}
       toolbar={toolbar}
     >

@@ -1,7 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { launchPlanner, startShortSession } from '../../support/launchPlanner';
 import { createTestBlock } from '../../support/plannerFixtures';
+
+const mockKeepAwakeTags = new Set<string>();
+
+jest.mock('expo-keep-awake', () => ({
+  ...jest.requireActual('expo-keep-awake'),
+  useKeepAwake(tag: string) {
+    jest.requireActual('react').useEffect(() => {
+      mockKeepAwakeTags.add(tag);
+      return () => void mockKeepAwakeTags.delete(tag);
+    }, [tag]);
+  },
+}));
 
 async function launchSession() {
   const app = await launchPlanner([
@@ -68,13 +79,19 @@ it('completes a session whose block was deleted', async () => {
   expect(screen.queryByText('Mark block done')).toBeNull();
 });
 
-it('keeps the display awake only until the session is paused', async () => {
-  const { activate, deactivate } =
-    requireNativeModule<Record<'activate' | 'deactivate', jest.Mock>>('ExpoKeepAwake');
-  activate.mockClear();
-  deactivate.mockClear();
+it('keeps the display awake while a running session is on screen', async () => {
+  await launchSession();
+  expect([...mockKeepAwakeTags]).toEqual(['focusSession']);
+});
+
+it('lets the display sleep while the session is paused', async () => {
   const app = await launchSession();
-  expect([activate.mock.calls, deactivate.mock.calls]).toEqual([[['focusSession']], []]);
   await app.press('Pause');
-  expect(deactivate.mock.calls).toEqual([['focusSession']]);
+  expect([...mockKeepAwakeTags]).toEqual([]);
+});
+
+it('lets the display sleep while another screen covers the session', async () => {
+  const app = await launchSession();
+  await app.navigate('Templates', { date: '2027-01-11' });
+  expect([...mockKeepAwakeTags]).toEqual([]);
 });
