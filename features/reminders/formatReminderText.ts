@@ -10,6 +10,8 @@ export interface ReminderText {
 
 /** `values.date` is shown relative to `today`, and `values.instant` fills both `%{date}` and `%{time}`. */
 function formatMessage({ key, values = {} }: Message, translation: Translation, today: CalendarDate): string {
+  // The user's own text needs no lookup, and it is nearly half of all messages.
+  if (key === 'reminders.messages.text') return String(values.text);
   const { t, formatRelativeDate, formatTime } = translation;
   if (values.instant !== undefined) {
     const instant = new Date(values.instant);

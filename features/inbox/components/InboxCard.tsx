@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import { palette, spacing } from '@/constants/theme';
 import { formatReminderText } from '@/features/reminders/formatReminderText';
+import { parseTargetRoute } from '@/features/reminders/targetRoute';
 import { useOpenTarget } from '@/features/reminders/useOpenTarget';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getMinuteOfDay, type CalendarDate } from '@/utils/calendarDate';
@@ -21,6 +22,8 @@ const KIND_ICONS: Record<InboxItemKind, { icon: IconName; accent: string }> = {
   review: { icon: 'chart-box-outline', accent: palette.teal },
 };
 
+const GOAL_REMINDER_ICON = { icon: 'flag-outline', accent: palette.green } as const;
+
 interface InboxCardProps {
   item: InboxItem;
   isNew: boolean;
@@ -32,6 +35,7 @@ export function InboxCard({ item, isNew, today }: InboxCardProps): ReactNode {
   const openTarget = useOpenTarget();
   const { title, body } = formatReminderText(item, translation, today);
   const time = translation.formatTime(getMinuteOfDay(new Date(item.createdAt)));
+  const isGoalReminder = item.kind === 'reminder' && parseTargetRoute(item.targetRoute)?.type === 'goal';
   const newLabel = translation.t('reminders.inbox.new');
   return (
     <TouchableCard
@@ -39,7 +43,10 @@ export function InboxCard({ item, isNew, today }: InboxCardProps): ReactNode {
       onPress={() => openTarget(item.targetRoute)}
       style={styles.card}
     >
-      <IconSquare {...KIND_ICONS[item.kind]} variant={isNew ? 'solid' : 'tinted'} />
+      <IconSquare
+        {...(isGoalReminder ? GOAL_REMINDER_ICON : KIND_ICONS[item.kind])}
+        variant={isNew ? 'solid' : 'tinted'}
+      />
       <View style={styles.texts}>
         <Text weight={isNew ? 'bold' : 'semibold'} numberOfLines={2}>
           {title}

@@ -79,7 +79,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
         items.length > 0
           ? [
               {
-                icon: 'notification-clear-all',
+                icon: 'delete-sweep-outline',
                 label: t('reminders.inbox.clear'),
                 onPress: () => setIsConfirmingClear(true),
               },

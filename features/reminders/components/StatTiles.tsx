@@ -14,17 +14,16 @@ interface Stat {
   accent: string;
 }
 
-/** A row of equally wide figures. */
+/** A row of figures. A tile wraps to the next line before a word of its label would break. */
 export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
+  const minWidth = `${100 / stats.length - 5}%` as const;
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, icon, accent }) => (
-        <Card key={label} accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+        <Card key={label} accessible aria-label={`${label}: ${value}`} style={[styles.tile, { minWidth }]}>
           <IconSquare icon={icon} accent={accent} size={34} />
           <View>
-            <Text size="display" numberOfLines={1} adjustsFontSizeToFit>
-              {value}
-            </Text>
+            <Text size="display">{value}</Text>
             <Text size="caption" color="textSecondary">
               {label}
             </Text>
@@ -36,6 +35,6 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
 });

@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SkeletonRows } from '@/components/SkeletonRows';
+import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/constants/routes';
 import { palette } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -106,25 +110,31 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
   const summary = useWeekSummary(date);
   const nextDate = addCalendarDays(date, DAYS_PER_WEEK);
   const previousDate = addCalendarDays(date, -DAYS_PER_WEEK);
+  const weekSwitcher = (
+    <Row gap="sm">
+      <IconButton
+        icon="chevron-left"
+        label={t('reminders.review.previousWeek')}
+        onPress={() => navigation.setParams({ date: previousDate })}
+      />
+      <Text role="heading" size="heading" align="center" style={styles.week}>
+        {`${formatDate(addCalendarDays(previousDate, 1), 'short')} – ${formatDate(date, 'short')}`}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={t('reminders.review.nextWeek')}
+        isDisabled={nextDate > today}
+        onPress={() => navigation.setParams({ date: nextDate })}
+      />
+    </Row>
+  );
   return (
-    <Screen
-      title={t('reminders.messages.reviewTitle')}
-      subtitle={`${formatDate(addCalendarDays(previousDate, 1), 'short')} – ${formatDate(date, 'short')}`}
-      actions={[
-        {
-          icon: 'chevron-left',
-          label: t('reminders.review.previousWeek'),
-          onPress: () => navigation.setParams({ date: previousDate }),
-        },
-        {
-          icon: 'chevron-right',
-          label: t('reminders.review.nextWeek'),
-          isDisabled: nextDate > today,
-          onPress: () => navigation.setParams({ date: nextDate }),
-        },
-      ]}
-    >
+    <Screen title={t('reminders.messages.reviewTitle')} toolbar={weekSwitcher}>
       <ScrollContent>{summary ? <ReviewContent summary={summary} /> : <SkeletonRows />}</ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  week: { flex: 1 },
+});

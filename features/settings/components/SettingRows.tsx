@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { ActionSheet } from '@/components/ActionSheet';
 import { TimePrompt } from '@/components/DateTimePrompt';
 import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
+import { OptionCard } from '@/components/OptionCard';
+import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { IconName } from '@/constants/icons';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -70,15 +71,19 @@ export function ChoiceRow<Value>({
     <>
       <LinkRow {...rowProps} subtitle={getLabel(value)} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <ActionSheet
-          title={rowProps.title}
-          onClose={() => setIsOpen(false)}
-          actions={options.map((option) => ({
-            label: getLabel(option),
-            icon: option === value ? 'radiobox-marked' : 'radiobox-blank',
-            onPress: () => onChange(option),
-          }))}
-        />
+        <Sheet title={rowProps.title} onClose={() => setIsOpen(false)}>
+          {options.map((option) => (
+            <OptionCard
+              key={getLabel(option)}
+              title={getLabel(option)}
+              isSelected={option === value}
+              onPress={() => {
+                setIsOpen(false);
+                onChange(option);
+              }}
+            />
+          ))}
+        </Sheet>
       )}
     </>
   );
