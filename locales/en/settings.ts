@@ -27,8 +27,6 @@ export const settings = {
   openReview: 'See this week’s review',
   summaries: 'Digest and review',
   data: 'Your data',
-  backup: 'Backup and restore',
-  backupHint: 'Keep a copy of everything',
   privacy: 'Private by design',
   privacyNote: 'Dinpatra has no account and sends nothing over the internet. Everything stays on this phone.',
   iosBackupNote: 'This iPhone’s own backup, to iCloud or a computer, includes your Dinpatra data.',

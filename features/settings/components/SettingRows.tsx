@@ -10,7 +10,7 @@ import type { IconName } from '@/constants/icons';
 import { useTranslation } from '@/hooks/useTranslation';
 import { parseClockTime, toClockTime } from '@/utils/calendarDate';
 
-export const SETTING_ICON_SIZE = 34;
+export const SETTING_ICON_SIZE = 36;
 
 interface SettingRowProps {
   title: string;

@@ -8,19 +8,19 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import type { ScreenProps } from '@/constants/routes';
 import { palette } from '@/constants/theme';
+import { StorageRows } from '@/features/backup/components/StorageRows';
 import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/translate';
 import { ReminderSettings } from '../components/ReminderSettings';
-import { ChoiceRow, LinkRow, SETTING_ICON_SIZE } from '../components/SettingRows';
+import { ChoiceRow, SETTING_ICON_SIZE } from '../components/SettingRows';
 import { SummarySettings } from '../components/SummarySettings';
 import { THEME_PREFERENCES } from '../settings';
 import { createSettingsStore, useSettings } from '../settingsStore';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { updateSettings } = useFeatureStore(createSettingsStore);
   const settings = useSettings();
@@ -58,19 +58,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <SectionTitle title={t('settings.summaries')} />
         <SummarySettings />
         <SectionTitle title={t('settings.data')} />
-        <RowGroup>
-          <LinkRow
-            title={t('settings.backup')}
-            subtitle={t('settings.backupHint')}
-            icon="backup-restore"
-            accent={palette.orange}
-            onPress={() => navigation.navigate('Backup')}
-          />
+        <StorageRows />
+<RowGroup>
           <ListRow
             title={t('settings.privacy')}
             subtitle={privacyNotes.join(' ')}
             leading={
-              <IconSquare icon="shield-lock-outline" accent={palette.green} size={SETTING_ICON_SIZE} />
+              <IconSquare icon="shield-lock-outline" accent={palette.indigo} size={SETTING_ICON_SIZE} />
             }
           />
         </RowGroup>
