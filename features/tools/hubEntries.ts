@@ -21,11 +21,15 @@ export interface HubEntry extends Pick<ToolDefinition, 'category' | 'icon' | 'in
   id: ToolId | 'fitPdf' | 'compare';
 }
 
-const HUB_ENTRIES: HubEntry[] = [
+const UNSORTED_ENTRIES: HubEntry[] = [
   ...toolCatalog,
   { ...getTool('compressPdf'), id: 'fitPdf', icon: 'file-check-outline' },
   { id: 'compare', category: 'edit', icon: 'compare', inputKind: 'pdf', maxInputCount: 2 },
 ];
+
+const HUB_ENTRIES = TOOL_CATEGORIES.flatMap((category) =>
+  UNSORTED_ENTRIES.filter((entry) => entry.category === category),
+);
 
 function getSearchText({ id }: HubEntry): string {
   const fields = ['title', 'description', 'keywords'] as const;

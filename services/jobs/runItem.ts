@@ -32,7 +32,7 @@ function measureOutput(fileStore: FileStore, output: ToolOutput): JobOutput {
 export async function runItem(request: ItemRequest, services: ProcessingServices): Promise<ItemResult> {
   const { tool, inputs, options, outputDirectory, signal, reportProgress } = request;
   const { fileStore } = services;
-  const workingDirectory = createTemporaryPath();
+  const temporaryPaths: FilePath[] = [];
   const checkpoint = createCheckpoint(signal);
   const outputs: JobOutput[] = [];
 
@@ -50,7 +50,11 @@ export async function runItem(request: ItemRequest, services: ProcessingServices
       services,
       checkpoint,
       reportProgress,
-      createTemporaryPath: (extension) => `${workingDirectory}/${createId()}.${extension}`,
+      createTemporaryPath(extension) {
+        const path = createTemporaryPath(extension);
+        temporaryPaths.push(path);
+        return path;
+      },
     });
 
     for (const output of toolOutputs) {
@@ -65,6 +69,6 @@ export async function runItem(request: ItemRequest, services: ProcessingServices
     outputs.forEach((output) => fileStore.deletePath(output.path));
     return signal?.aborted ? { state: 'cancelled' } : { state: 'failed', error: jobError };
   } finally {
-    fileStore.deletePath(workingDirectory);
+    temporaryPaths.forEach((path) => fileStore.deletePath(path));
   }
 }

@@ -10,21 +10,29 @@ import { FileThumbnail } from '@/features/library/components/FileThumbnail';
 import { describeFile } from '@/features/library/describeFile';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { isInputLocked, type InputFile } from '../inputs/InputFile';
+import { isInputLocked } from '../inputs/InputFile';
 import { getFailure, type JobItem } from '../jobs/processingJob';
 import { translateJobFailure } from '../translateJobFailure';
+import { InputButtons, type InputButtonsProps } from './InputButtons';
 
 const THUMBNAIL_WIDTH = 40;
 
-interface InputRowProps {
-  input: InputFile;
+interface InputRowProps extends InputButtonsProps {
   /** The input's part of a batch. */
   item?: JobItem;
-  /** The row's buttons. */
-  children?: ReactNode;
+  isEditable: boolean;
 }
 
-export function InputRow({ input, item, children }: InputRowProps): ReactNode {
+export function InputRow({
+  input,
+  item,
+  isEditable,
+  index,
+  isLast,
+  onMove,
+  onRequestPassword,
+  onRemove,
+}: InputRowProps): ReactNode {
   const { colors } = useTheme();
   const translation = useTranslation();
   const { t } = translation;
@@ -60,7 +68,16 @@ export function InputRow({ input, item, children }: InputRowProps): ReactNode {
         </Row>
       </View>
       {item?.state === 'running' && <ActivityIndicator color={colors.primary} style={styles.spinner} />}
-      <View style={styles.buttons}>{children}</View>
+      {isEditable && (
+        <InputButtons
+          input={input}
+          index={index}
+          isLast={isLast}
+          onMove={onMove}
+          onRequestPassword={onRequestPassword}
+          onRemove={onRemove}
+        />
+      )}
     </Card>
   );
 }
@@ -70,5 +87,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   texts: { marginLeft: spacing.md },
   spinner: { paddingHorizontal: spacing.md },
-  buttons: { flexDirection: 'row' },
 });

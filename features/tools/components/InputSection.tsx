@@ -3,7 +3,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { Text } from '@/components/Text';
@@ -11,7 +10,7 @@ import { spacing } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ToolDefinition } from '@/services/tools/ToolDefinition';
 import { InputRow } from './InputRow';
-import { isInputLocked, type InputFile } from '../inputs/InputFile';
+import type { InputFile } from '../inputs/InputFile';
 import type { InputFiles } from '../inputs/useInputFiles';
 import { findItem } from '../jobs/processingJob';
 import type { JobRun } from '../jobs/useJobRun';
@@ -32,49 +31,22 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
   const { job, isRunning } = run;
   const isOrdered = tool.inputMode === 'combined';
   const canReorder = isOrdered && inputs.length > 1;
+  const signedNames = inputs.filter((input) => input.isSigned).map((input) => input.name);
   const isBatch = job !== undefined && job.items.length > 1;
 
-  function renderButtons(input: InputFile, index: number): ReactNode {
-    const { id, name } = input;
-    return (
-      <>
-        {isInputLocked(input) && files.promptsForPasswords && !canReorder && (
-          <IconButton
-            icon="key-outline"
-            color="primary"
-            label={t('tools.inputs.enterPassword', { name })}
-            onPress={() => files.requestPassword(id)}
-          />
-        )}
-        {canReorder && !input.failure && (
-          <>
-            <IconButton
-              icon="arrow-up"
-              label={t('tools.inputs.moveUp', { name })}
-              isDisabled={index === 0}
-              onPress={() => files.moveInput(index, index - 1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              label={t('tools.inputs.moveDown', { name })}
-              isDisabled={index === inputs.length - 1}
-              onPress={() => files.moveInput(index, index + 1)}
-            />
-          </>
-        )}
-        <IconButton
-          icon="close"
-          label={t('tools.inputs.remove', { name })}
-          onPress={() => files.removeInput(id)}
-        />
-      </>
-    );
-  }
-
+  // Each prop keeps its identity, so that adding the 200th image does not render the other rows again.
   const renderRow = (input: InputFile, index: number): ReactNode => (
-    <InputRow key={input.id} input={input} item={isBatch ? findItem(job, input.path) : undefined}>
-      {!isRunning && renderButtons(input, index)}
-    </InputRow>
+    <InputRow
+      key={input.id}
+      input={input}
+      item={isBatch ? findItem(job, input.path) : undefined}
+      index={index}
+      isLast={index === inputs.length - 1}
+      isEditable={!isRunning}
+      onMove={canReorder ? files.moveInput : undefined}
+      onRequestPassword={files.promptsForPasswords ? files.requestPassword : undefined}
+      onRemove={files.removeInput}
+    />
   );
 
   return (
@@ -108,8 +80,12 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
           onPress={files.openSourceSheet}
         />
       )}
-      {inputs.some((input) => input.isSigned) && tool.id !== 'convertPdfToImages' && (
-        <Notice tone="warning" icon="signature-freehand" message={t('tools.inputs.signed')} />
+      {signedNames.length > 0 && tool.id !== 'convertPdfToImages' && (
+        <Notice
+          tone="warning"
+          icon="signature-freehand"
+          message={t('tools.inputs.signed', { names: signedNames.join(', ') })}
+        />
       )}
     </>
   );

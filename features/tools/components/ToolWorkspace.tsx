@@ -7,6 +7,7 @@ import { FormContent } from '@/components/FormContent';
 import type { HeaderAction } from '@/components/HeaderButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -52,6 +53,10 @@ export function ToolWorkspace({
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
 
   const { inputs, isLoading } = files;
+  // An arrangement of files takes effort, and a photo from the camera exists nowhere else.
+  const { discardDialog } = useUnsavedChangesGuard(
+    tool.inputMode === 'combined' && inputs.length > 1 && !run.job,
+  );
   const isEmpty = inputs.length === 0 && !isLoading;
   const isSingle = tool.maxInputCount === 1;
   const problem = isLoading ? undefined : findInputProblem(tool, inputs);
@@ -88,13 +93,16 @@ export function ToolWorkspace({
       actions={isEmpty || tool.inputMode === 'combined' ? [] : [addAction]}
       footer={
         !isEmpty && (
-          <JobFooter
-            run={run}
-            label={t(tool.id === 'editMetadata' ? 'common.save' : 'tools.job.run')}
-            isDisabled={isLoading || problem !== undefined}
-            onRun={runTool}
-            onRetry={runTool}
-          />
+          <View style={styles.footer}>
+            {problem && <Notice message={t(problem.key, problem.values)} />}
+            <JobFooter
+              run={run}
+              label={t(tool.id === 'editMetadata' ? 'common.save' : 'tools.job.run')}
+              isDisabled={isLoading || problem !== undefined}
+              onRun={runTool}
+              onRetry={runTool}
+            />
+          </View>
         )
       }
     >
@@ -110,10 +118,7 @@ export function ToolWorkspace({
             }}
           />
         ) : (
-          <>
-            <InputSection tool={tool} files={files} run={run} scrollRef={scrollRef} />
-            {problem && <Notice message={t(problem.key, problem.values)} />}
-          </>
+          <InputSection tool={tool} files={files} run={run} scrollRef={scrollRef} />
         )}
         {Form && firstInput && (
           <View aria-hidden={run.isRunning} style={[styles.form, run.isRunning && styles.inactive]}>
@@ -126,6 +131,7 @@ export function ToolWorkspace({
           </View>
         )}
       </FormContent>
+      {discardDialog}
       <InputSheets files={files} />
       <ResultSheet run={run} onSave={leaveIfComplete} />
     </Screen>
@@ -133,6 +139,7 @@ export function ToolWorkspace({
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
   form: { gap: spacing.md },
   inactive: { opacity: 0.5, pointerEvents: 'none' },
 });

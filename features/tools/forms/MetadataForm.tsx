@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { TextField } from '@/components/TextField';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ProcessingServices } from '@/services/interfaces/ProcessingServices';
 import { metadataSchema, type MetadataOptions } from '@/services/tools/optionSchemas';
 import type { OptionsFormProps } from './OptionsForm';
 import { readInitialOptions } from './readInitialOptions';
-import { useOptionsForm } from './useOptionsForm';
 import type { InputFile } from '../inputs/InputFile';
 
 const FIELD_NAMES = ['title', 'author', 'subject', 'keywords'] as const;
@@ -41,7 +41,20 @@ interface MetadataFieldsProps extends Pick<OptionsFormProps, 'ref'> {
 
 function MetadataFields({ initialValues, ref }: MetadataFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { values, setValues } = useOptionsForm(ref, metadataSchema, initialValues);
+  const [values, setValues] = useState(initialValues);
+  const [savedValues, setSavedValues] = useState(initialValues);
+  const { discardDialog } = useUnsavedChangesGuard(
+    FIELD_NAMES.some((name) => values[name] !== savedValues[name]),
+  );
+
+  useImperativeHandle(ref, () => ({
+    getOptions() {
+      // From here on the job's record holds the values, even if it fails.
+      setSavedValues(values);
+      return values;
+    },
+  }));
+
   return (
     <Card>
       {FIELD_NAMES.map((name) => (
@@ -50,9 +63,10 @@ function MetadataFields({ initialValues, ref }: MetadataFieldsProps): ReactNode 
           label={t(`tools.metadata.${name}`)}
           hint={name === 'keywords' ? t('tools.metadata.keywordsHint') : undefined}
           value={values[name] ?? ''}
-          onChangeText={(text) => setValues({ [name]: text })}
+          onChangeText={(text) => setValues({ ...values, [name]: text })}
         />
       ))}
+      {discardDialog}
     </Card>
   );
 }

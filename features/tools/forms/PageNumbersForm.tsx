@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Circle, Text as SvgText } from 'react-native-svg';
+import { Text as SvgText } from 'react-native-svg';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/TextField';
 import { themes } from '@/constants/theme';
@@ -13,7 +13,9 @@ import { readInitialOptions } from './readInitialOptions';
 import { useOptionsForm } from './useOptionsForm';
 
 // A page is white in both themes.
-const PAPER_COLORS = themes.light.colors;
+const NUMBER_COLOR = themes.light.colors.text;
+// At its true size the number is 3 pixels high. It has a minimum size, so a smaller page enlarges it.
+const ENLARGEMENT = 6;
 
 export function PageNumbersForm({ inputs: [input], initialOptions, ref }: OptionsFormProps): ReactNode {
   const { t } = useTranslation();
@@ -25,24 +27,19 @@ export function PageNumbersForm({ inputs: [input], initialOptions, ref }: Option
   });
   const { startNumber = defaults.startNumber } = readInitialOptions(pageNumbersSchema, values);
 
-  function renderNumber(page: Size): ReactNode {
-    const { x, y, width, fontSize } = getPageNumberPlacement(startNumber, page, values.position);
+  function renderNumber({ width, height }: Size): ReactNode {
+    const smallPage = { width: width / ENLARGEMENT, height: height / ENLARGEMENT };
+    const { x, y, fontSize } = getPageNumberPlacement(startNumber, smallPage, values.position);
     return (
-      <>
-        {/* At its true size the number is a few pixels high, so a ring points it out. */}
-        <Circle
-          cx={x + width / 2}
-          cy={y - fontSize / 3}
-          r={width / 2 + 1.6 * fontSize}
-          fill={PAPER_COLORS.primary}
-          fillOpacity={0.12}
-          stroke={PAPER_COLORS.primary}
-          strokeWidth={fontSize / 3}
-        />
-        <SvgText x={x} y={y} fontSize={fontSize} fontFamily="Helvetica, sans-serif" fill={PAPER_COLORS.text}>
-          {String(startNumber)}
-        </SvgText>
-      </>
+      <SvgText
+        x={x * ENLARGEMENT}
+        y={y * ENLARGEMENT}
+        fontSize={fontSize * ENLARGEMENT}
+        fontFamily="Inter_700Bold"
+        fill={NUMBER_COLOR}
+      >
+        {String(startNumber)}
+      </SvgText>
     );
   }
 
@@ -53,6 +50,7 @@ export function PageNumbersForm({ inputs: [input], initialOptions, ref }: Option
         <PositionField value={values.position} onChange={(position) => setValues({ position })} />
         <TextField
           label={t('tools.pageNumbers.start')}
+          hint={t('tools.pageNumbers.previewHint')}
           keyboardType="number-pad"
           placeholder={String(defaults.startNumber)}
           value={values.startNumber}

@@ -39,7 +39,7 @@ export function PageRangesForm({
         input={input}
         selectedPageNumbers={pageNumbers}
         isRemoval={toolId === 'deletePages'}
-        onPress={(pageNumber) => setText(togglePage(pageNumbers, pageNumber))}
+        onPress={(pageNumber) => setText(togglePage(toolId, text, pageCount, pageNumber))}
       />
       <Card>
         <TextField

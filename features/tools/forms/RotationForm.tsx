@@ -3,17 +3,13 @@ import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useTranslation } from '@/hooks/useTranslation';
-import { rotationSchema } from '@/services/tools/optionSchemas';
+import { ANGLES_DEGREES, rotationSchema } from '@/services/tools/optionSchemas';
 import { InputPreview } from './InputPreview';
 import type { OptionsFormProps } from './OptionsForm';
 import { readInitialOptions } from './readInitialOptions';
 import { useOptionsForm } from './useOptionsForm';
 
-const ANGLES = [
-  { name: 'right', angleDegrees: 90 },
-  { name: 'half', angleDegrees: 180 },
-  { name: 'left', angleDegrees: 270 },
-] as const;
+const CHOICES = ANGLES_DEGREES.map((value) => ({ value, label: `${value}°` }));
 
 /** Serves PDFs and images. */
 export function RotationForm({ inputs: [input], initialOptions, ref }: OptionsFormProps): ReactNode {
@@ -23,17 +19,13 @@ export function RotationForm({ inputs: [input], initialOptions, ref }: OptionsFo
     rotationSchema,
     readInitialOptions(rotationSchema, initialOptions),
   );
-  const choices = ANGLES.map(({ name, angleDegrees }) => ({
-    value: angleDegrees,
-    label: t(`tools.rotation.angles.${name}`),
-  }));
   return (
     <>
       <InputPreview input={input} angleDegrees={values.angleDegrees} />
       <Card>
         <Field label={t('tools.rotation.label')}>
           <SegmentedControl
-            choices={choices}
+            choices={CHOICES}
             value={values.angleDegrees}
             onChange={(angleDegrees) => setValues({ angleDegrees })}
           />

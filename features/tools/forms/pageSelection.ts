@@ -41,12 +41,23 @@ export function selectPages(toolId: RangeToolId, text: string, pageCount: number
   };
 }
 
-/** Returns the range text for `pageNumbers` with `pageNumber` added or removed, in page order. */
-export function togglePage(pageNumbers: number[], pageNumber: number): string {
-  const nextPageNumbers = pageNumbers.includes(pageNumber)
-    ? pageNumbers.filter((selectedNumber) => selectedNumber !== pageNumber)
-    : [...pageNumbers, pageNumber];
-  return formatPageNumbers(nextPageNumbers.sort((first, second) => first - second));
+function addPage(groups: number[][], pageNumber: number): number[][] {
+  const precedingGroup = groups.find((group) => group.at(-1) === pageNumber - 1);
+  const adjacentGroup = precedingGroup ?? groups.find((group) => group[0] === pageNumber + 1);
+  if (!adjacentGroup) return [...groups, [pageNumber]].sort(([first = 0], [second = 0]) => first - second);
+  const extendedGroup = [...adjacentGroup, pageNumber].sort((first, second) => first - second);
+  return groups.map((group) => (group === adjacentGroup ? extendedGroup : group));
+}
+
+/** Returns `text` with `pageNumber` added or removed. A split keeps the boundaries between its ranges. */
+export function togglePage(toolId: RangeToolId, text: string, pageCount: number, pageNumber: number): string {
+  const { ranges = [] } = parsePageRanges(text, pageCount);
+  const groups = ranges.map((range) => getPageNumbers([range]));
+  const nextGroups = groups.flat().includes(pageNumber)
+    ? groups.map((group) => group.filter((groupPageNumber) => groupPageNumber !== pageNumber))
+    : addPage(groups, pageNumber);
+  if (toolId !== 'splitPdf') return formatPageNumbers(nextGroups.flat());
+  return nextGroups.map(formatPageNumbers).filter(Boolean).join(',');
 }
 
 export function getRangePresets(toolId: RangeToolId, pageCount: number): RangePreset[] {

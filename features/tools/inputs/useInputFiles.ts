@@ -75,6 +75,8 @@ export function useInputFiles(options: InputFilesOptions): InputFiles {
     };
   }, [list]);
 
+  const requestPassword = (id: string): void =>
+    setSkippedIds((ids) => ids.filter((skippedId) => skippedId !== id));
   const isLoading = isStarting || pendingCount > 0;
   const canPrompt = promptsForPasswords && !isLoading;
   return {
@@ -91,7 +93,7 @@ export function useInputFiles(options: InputFilesOptions): InputFiles {
     promptedInput: inputs.find(
       (input) => canPrompt && isInputLocked(input) && !skippedIds.includes(input.id),
     ),
-    requestPassword: (id) => setSkippedIds(skippedIds.filter((skippedId) => skippedId !== id)),
+    requestPassword,
     skipPassword: (id) => setSkippedIds([...skippedIds, id]),
   };
 }
