@@ -70,6 +70,14 @@ export function setPages({ context, catalog }: PdfDocument, pageRefs: PDFRef[]):
   }
 }
 
+/** Accepts a wrong /Type when the other entries are those of a page or an intermediate node. */
+function isPageTreeNode(dict: PDFDict): boolean {
+  const type = getName(dict, 'Type') ?? 'Page';
+  return (
+    type === 'Page' || type === 'Pages' || ['Kids', 'Contents', 'MediaBox'].some((key) => getEntry(dict, key))
+  );
+}
+
 /** Lists the pages in order. A tree with wrong /Parent, /Type or /Count entries is replaced by a valid one. */
 export async function readPageTree(pdf: PdfDocument, checkpoint: Checkpoint): Promise<PageTree> {
   const { context, catalog } = pdf;
@@ -85,7 +93,7 @@ export async function readPageTree(pdf: PdfDocument, checkpoint: Checkpoint): Pr
     if (checkpoint.isDue()) await checkpoint.yieldIfDue();
     const { entry, parentRef, depth } = node;
     const storedDict = resolveDict(context, entry);
-    if (!storedDict) {
+    if (!storedDict || !isPageTreeNode(storedDict)) {
       hasMissingNode = true;
       continue;
     }
@@ -96,7 +104,7 @@ export async function readPageTree(pdf: PdfDocument, checkpoint: Checkpoint): Pr
     }
     visitedDicts.add(storedDict);
     const dict = isRepeated ? storedDict.clone() : storedDict;
-    const ref = entry instanceof PDFRef && !isRepeated ? entry : context.register(dict);
+    const ref = entry instanceof PDFRef && context.lookup(entry) === dict ? entry : context.register(dict);
     const isPage = !kids && getName(dict, 'Type') !== 'Pages';
     const type = toName(isPage ? 'Page' : 'Pages');
     if (ref !== entry || getEntry(dict, 'Parent') !== parentRef || getValue(dict, 'Type') !== type) {

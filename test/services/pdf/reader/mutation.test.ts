@@ -79,13 +79,15 @@ it(
       buildScanPdf(2, 8),
     ];
     const texts = [...plainFiles, await packObjects(plainFiles[0])].map(toText);
+    const mutatedTextArbitrary = fc
+      .tuple(fc.constantFrom(...texts), fc.array(mutationArbitrary, { minLength: 1, maxLength: 4 }))
+      .map(([text, mutations]) => mutations.reduce((mutatedText, mutate) => mutate(mutatedText), text));
     await fc.assert(
       fc.asyncProperty(
-        fc.constantFrom(...texts),
-        fc.array(mutationArbitrary, { minLength: 1, maxLength: 4 }),
+        mutatedTextArbitrary,
         fc.constantFrom(...REQUESTS),
-        async (text, mutations, [toolId, inputCount, options]) => {
-          const input = toBytes(mutations.reduce((mutatedText, mutate) => mutate(mutatedText), text));
+        async (text, [toolId, inputCount, options]) => {
+          const input = toBytes(text);
           const { error } = await runPdfTool(toolId, Array(inputCount).fill(input), { options });
           expect(error?.code === 'unexpected' ? error.message : undefined).toBeUndefined();
         },

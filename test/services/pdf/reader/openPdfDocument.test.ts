@@ -59,6 +59,7 @@ describe('reading a PDF', () => {
       'a /Length that refers to its own stream',
       withObjects({ 51: `<</Length 51 0 R>>stream\n${CONTENT}\nendstream` }),
     ],
+    ['a page behind two references', withObjects({ 12: '100 0 R', 100: '<</Type/Page/Contents 52 0 R>>' })],
     ['a wrong /Count', TEXT.replace('/Count 2', '/Count 9')],
     ['a page without /Type and /Parent', withObjects({ 12: '<</Contents 52 0 R>>' })],
     [
@@ -91,6 +92,7 @@ describe('reading a PDF', () => {
     ['a file cut between objects', TEXT.slice(0, TEXT.indexOf('52 0 obj')), 'corruptFile'],
     ['a file cut inside an update', `${TEXT}52 0 obj\n<<>>\nendobj\n`, 'corruptFile'],
     ['a missing page', TEXT.replace('12 0 R]', '99 0 R]'), 'corruptFile'],
+    ['a font in place of a page', TEXT.replace('12 0 R]', ' 4 0 R]'), 'corruptFile'],
     ['a page tree cycle', withObjects({ 12: '<</Type/Pages/Kids[2 0 R]>>' }), 'corruptFile'],
     ['a reference cycle', withObjects({ 2: '100 0 R', 100: '2 0 R' }), 'corruptFile'],
     ['extreme nesting', withObjects({ 3: `${'['.repeat(100_000)}${']'.repeat(100_000)}` }), 'corruptFile'],
