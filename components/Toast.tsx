@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius, spacing, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import { Notice, type NoticeProps } from './Notice';
 
 const DURATION_MS = 3000;
@@ -40,7 +41,7 @@ const TOAST_CONFIG = {
 };
 
 export function ToastHost(): ReactNode {
-  const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + spacing.xl;
+  const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_SIZE + spacing.xxl;
   return <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={bottomOffset} />;
 }
 

@@ -1,7 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isValid } from 'date-fns/isValid';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A local date as YYYY-MM-DD. Unlike an instant it has no time zone, and it sorts as text. */
@@ -15,8 +13,10 @@ export function isCalendarDate(text: string): text is CalendarDate {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
+const padDigits = (value: number): string => String(value).padStart(2, '0');
+
 export function toCalendarDate(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd') as CalendarDate;
+  return `${instant.getFullYear()}-${padDigits(instant.getMonth() + 1)}-${padDigits(instant.getDate())}` as CalendarDate;
 }
 
 /** Returns the instant at which local wall clocks show `minuteOfDay` on `date`. */
@@ -31,7 +31,8 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(toInstant(endDate), toInstant(startDate));
+  // A date without a time is parsed as UTC, in which every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / (MINUTES_PER_DAY * MS_PER_MINUTE);
 }
 
 export function listCalendarDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
@@ -54,8 +55,7 @@ export function parseClockTime(clockTime: string): number {
 
 /** Converts minutes since midnight to a stored HH:mm time. */
 export function toClockTime(minuteOfDay: number): string {
-  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+  return `${padDigits(Math.floor(minuteOfDay / 60))}:${padDigits(minuteOfDay % 60)}`;
 }
 
 export function getMonthStart(date: CalendarDate): CalendarDate {

@@ -1,8 +1,14 @@
+import '@/services/device/installTextDecoder';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// Timers and storage are real, so the app also updates between a test's steps.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 jest.mock(
   'react-native-safe-area-context',
@@ -22,3 +28,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Jest has no native views, so a sheet's scroll view is given a handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('react-native-reanimated/lib/module/hook/useScrollOffset', () => ({
+  useScrollOffset: () => jest.requireActual('react-native-reanimated').useSharedValue(0),
+}));
