@@ -1,5 +1,6 @@
 import { createInboxStore } from '@/features/inbox/inboxStore';
 import { REMINDER_LOG_KEY, reminderLogCollection } from '@/features/reminders/reminder';
+import { createTestBlock, saveBlocks } from '@/test/support/plannerFixtures';
 import { startHarness, type ReminderHarness } from './ReminderHarness';
 
 afterEach(() => setTimeZone('Asia/Kolkata'));
@@ -199,4 +200,22 @@ describe('a change of time zone', () => {
     await app.returnToForeground();
     expect((await app.listPending())[0]).toBe('2027-01-11 21:31 | Yoga | Time to check in.');
   });
+});
+
+it('reads no old record at launch', async () => {
+  const app = await startHarness({ isDigestEnabled: true, isReviewEnabled: true });
+  async function countKeysReadAtLaunch() {
+    await app.waitUntilIdle();
+    const readSpy = jest.spyOn(app.services.keyValueStore, 'multiGet');
+    await app.openApp();
+    const keyCount = readSpy.mock.calls.flatMap(([keys]) => keys).length;
+    readSpy.mockRestore();
+    return keyCount;
+  }
+  const { id } = await app.addGoal({}, ['2027-01-10']);
+  const initialKeyCount = await countKeysReadAtLaunch();
+  await app.tasks.setTaskDone((await app.addTask('Pay rent', '2024-05-01T11:00')).id, true);
+  await app.checkIns.addCheckIn(id, '2024-05-01');
+  await saveBlocks(app.runtime, [createTestBlock({ date: '2024-05-01' })]);
+  expect(await countKeysReadAtLaunch()).toBe(initialKeyCount);
 });
