@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addPlannerSamples } from '@/dev/sampleData/addPlannerSamples';
+import { createSettingsStore } from '@/features/settings/settingsStore';
 import { launchApp } from '../../support/launchApp';
 import { getReadKeys, launchPlanner } from '../../support/launchPlanner';
 import { createTestBlock } from '../../support/plannerFixtures';
@@ -43,7 +44,15 @@ it('shows 0% for the tapped bar of a day with nothing done', async () => {
 });
 
 it('reads no record from before the 7 days that it shows', async () => {
-  const app = await launchApp({ seed: addPlannerSamples });
+  const app = await launchApp({
+    async seed(runtime) {
+      // The digest and the review would read the past week at launch, before Analytics does.
+      await runtime
+        .getStore(createSettingsStore)
+        .updateSettings({ isDigestEnabled: false, isReviewEnabled: false });
+      await addPlannerSamples(runtime);
+    },
+  });
   await app.openTab('Planner');
   await screen.findByText('3 of 7 done · 43%');
   app.services.keyValueStore.readKeys.length = 0;
