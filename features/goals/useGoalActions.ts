@@ -15,6 +15,7 @@ interface GoalActions {
   addCheckIn(date: CalendarDate, amount?: number): Promise<void>;
   /** A habit's check-in is identified by its date alone. */
   removeCheckIn(checkIn: Pick<GoalCheckIn, 'date'> & Partial<GoalCheckIn>): void;
+  moveDueDate(dueDate: CalendarDate): void;
   setAchieved(isAchieved: boolean): void;
   setArchived(isArchived: boolean): void;
   deleteGoal(): Promise<void>;
@@ -52,6 +53,13 @@ export function useGoalActions(goal: Goal): GoalActions {
     removeCheckIn({ id, date, amount }) {
       void checkInStore.removeCheckIn(goalId, date, id);
       showUndoToast(t, 'goals.toasts.checkInRemoved', () => checkInStore.addCheckIn(goalId, date, amount));
+    },
+    moveDueDate(dueDate) {
+      if (dueDate === goal.dueDate) return;
+      void goalStore.updateGoal(goalId, { dueDate });
+      showUndoToast(t, 'goals.toasts.dueDateMoved', () =>
+        goalStore.updateGoal(goalId, { dueDate: goal.dueDate }),
+      );
     },
     setAchieved(achieved) {
       void goalStore.updateGoal(goalId, { achieved });

@@ -36,6 +36,7 @@ export const goals: typeof english = {
   calendar: 'कैलेंडर',
   habitCalendarHint: 'चेक-इन जोड़ने या हटाने के लिए उस दिन पर टैप करें।',
   targetCalendarHint: 'किसी दिन की प्रगति जोड़ने के लिए उस पर टैप करें।',
+  milestoneCalendarHint: 'आख़िरी तारीख़ बदलने के लिए किसी दिन पर टैप करें।',
   checkedIn: 'चेक-इन हुआ',
   checkInToday: 'आज का चेक-इन करें',
   checkedInToday: 'आज का चेक-इन हो गया',
@@ -61,6 +62,7 @@ export const goals: typeof english = {
   toasts: {
     checkedIn: 'चेक-इन हो गया',
     checkInRemoved: 'चेक-इन हटा दिया गया',
+    dueDateMoved: 'आख़िरी तारीख़ बदल गई',
     progressAdded: 'प्रगति जुड़ गई',
     achieved: 'लक्ष्य पूरा हुआ। शाबाश!',
     archived: 'लक्ष्य आर्काइव हो गया',
@@ -69,11 +71,15 @@ export const goals: typeof english = {
   fields: {
     type: 'प्रकार',
     title: 'शीर्षक',
-    titlePlaceholders: { habit: '30 मिनट टहलना', target: '600 पेज पढ़ना', milestone: 'आवेदन जमा करना' },
+    titlePlaceholders: {
+      habit: 'जैसे, 30 मिनट टहलना',
+      target: 'जैसे, 600 पेज पढ़ना',
+      milestone: 'जैसे, आवेदन जमा करना',
+    },
     term: 'अवधि',
     targetValue: 'टारगेट की संख्या',
     unit: 'इकाई',
-    unitPlaceholder: 'पेज, किमी, ₹',
+    unitPlaceholder: 'जैसे, किमी या ₹',
     dueDate: 'आख़िरी तारीख़',
     reminder: 'याद दिलाएँ',
     reminderTime: 'रिमाइंडर का समय',

@@ -13,10 +13,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
-import { parseClockTime, type CalendarDate } from '@/utils/calendarDate';
+import { getMonthStart, parseClockTime, type CalendarDate } from '@/utils/calendarDate';
 import { createCheckInStore } from '../checkInStore';
 import { AddProgressDialog } from '../components/AddProgressDialog';
 import { CheckInButton } from '../components/CheckInButton';
+import { DueDateCalendar } from '../components/DueDateCalendar';
 import { GoalSummaryCard } from '../components/GoalSummaryCard';
 import { HabitHistory } from '../components/HabitHistory';
 import { TargetHistory } from '../components/TargetHistory';
@@ -40,6 +41,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   const { setArchived, deleteGoal } = useGoalActions(goal);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [progressDate, setProgressDate] = useState<CalendarDate>();
+  const isOpen = !goal.archived && !goal.achieved;
   const openEditor = (): void => navigation.navigate('GoalEditor', { goalId: goal.id });
 
   function leaveAndDelete(): void {
@@ -61,7 +63,10 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
         <GoalSummaryCard goal={goal} />
         {goal.type === 'habit' && <HabitHistory goal={goal} />}
         {goal.type === 'target' && <TargetHistory goal={goal} onDatePress={setProgressDate} />}
-        {!goal.archived && !goal.achieved && (
+        {goal.type === 'milestone' && isOpen && goal.dueDate && (
+          <DueDateCalendar key={getMonthStart(goal.dueDate)} goal={goal} dueDate={goal.dueDate} />
+        )}
+        {isOpen && (
           <RowGroup>
             <ListRow
               title={
