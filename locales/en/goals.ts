@@ -20,6 +20,7 @@ export const goals = {
   streakUnit: 'day streak',
   streak: '%{count}-day streak',
   noStreak: 'No streak right now',
+  startStreak: 'One check-in starts it.',
   dayCount: { one: '%{count} day', other: '%{count} days' },
   nextMilestone: {
     one: '%{count} more day to reach %{milestone}',

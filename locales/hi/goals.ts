@@ -22,6 +22,7 @@ export const goals: typeof english = {
   streakUnit: 'दिन लगातार',
   streak: 'लगातार %{count} दिन',
   noStreak: 'अभी कोई स्ट्रीक नहीं',
+  startStreak: 'शुरुआत एक चेक-इन से होती है।',
   dayCount: { one: '%{count} दिन', other: '%{count} दिन' },
   nextMilestone: {
     one: '%{milestone} तक पहुँचने में %{count} दिन बाकी',

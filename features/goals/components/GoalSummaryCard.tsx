@@ -28,11 +28,13 @@ interface Summary {
 
 function summarizeHabit({ t }: Translation, goal: Goal, today: CalendarDate): Summary {
   const streak = getCurrentStreak(goal, today);
+  if (streak === 0)
+    return { progress: 0, ringText: '0', headline: t('goals.noStreak'), detail: t('goals.startStreak') };
   const milestone = getNextMilestone(streak);
   return {
     progress: milestone ? streak / milestone : 1,
     ringText: String(streak),
-    headline: streak > 0 ? t('goals.streak', { count: streak }) : t('goals.noStreak'),
+    headline: t('goals.streak', { count: streak }),
     detail: milestone
       ? t('goals.nextMilestone', { count: milestone - streak, milestone })
       : t('goals.allMilestones'),

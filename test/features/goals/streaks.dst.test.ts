@@ -2,7 +2,7 @@ import { seedGoal } from '@/dev/sampleData/seedGoal';
 import { createCheckInStore } from '@/features/goals/checkInStore';
 import { getCurrentStreak } from '@/features/goals/goalRules';
 import { createTestRuntime } from '@/test/support/createTestServices';
-import { listCalendarDates, type CalendarDate } from '@/utils/calendarDate';
+import { listCalendarDates, toCalendarDate, type CalendarDate } from '@/utils/calendarDate';
 
 // In America/New_York, 14 March 2027 has 23 hours and 7 November 2027 has 25.
 
@@ -27,4 +27,16 @@ it('keeps a streak on the day after a 25-hour day', async () => {
 it('ends a streak when the 23-hour day is missed', async () => {
   const goal = await seedGoal(await createTestRuntime(), { title: 'Walk', type: 'habit' }, ['2027-03-13']);
   expect(getCurrentStreak(goal, '2027-03-15')).toBe(0);
+});
+
+describe('after a time-zone change', () => {
+  afterEach(() => setTimeZone('America/New_York'));
+
+  it.each(['Pacific/Honolulu', 'Pacific/Auckland'])('keeps a streak in %s', async (timeZone) => {
+    const dates = listCalendarDates('2027-01-09', 3);
+    const goal = await seedGoal(await createTestRuntime(), { title: 'Walk', type: 'habit' }, dates);
+    const now = new Date('2027-01-11T01:00');
+    setTimeZone(timeZone);
+    expect(getCurrentStreak(goal, toCalendarDate(now))).toBe(3);
+  });
 });
