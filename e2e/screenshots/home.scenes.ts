@@ -18,6 +18,7 @@ defineScenes({
   'home-day-over': (app) => app.launch({ hasSampleData: true, time: '2027-01-11T23:30:00' }),
   async 'app-failure'(app) {
     await app.launch();
+    app.isErrorExpected = true;
     // A route without its required parameters makes the screen throw.
     await app.navigate('JournalEditor');
   },

@@ -11,6 +11,8 @@ const SAFE_AREA_INSETS = { top: 32, bottom: 20 };
 
 /** Drives the browser preview. */
 export class PreviewApp {
+  isErrorExpected = false;
+
   constructor(readonly page: Page) {}
 
   async launch({ hasSampleData = false, onboarded = true, time = START_TIME } = {}) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { CheckButton } from '@/components/CheckButton';
+import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { Text } from '@/components/Text';
@@ -81,6 +82,7 @@ export function NextBlockCard({ today, minuteOfDay, blocks, isLoading }: NextBlo
             {timeRange}
           </Text>
         </View>
+        {!isCurrent && <Icon name="chevron-right" color="textSecondary" />}
       </Touchable>
       {isCurrent && (
         <CheckButton
