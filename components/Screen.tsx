@@ -51,6 +51,11 @@ export function Screen({ toolbar, footer, children, ...headerProps }: ScreenFram
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+  toolbar: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    gap: spacing.sm,
+  },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 });
