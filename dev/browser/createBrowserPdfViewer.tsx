@@ -68,8 +68,8 @@ function PageList(props: PageListProps): ReactNode {
     scrollerRef.current?.scrollTo((width - viewport.width) / 2, scrollPosition * slotHeight),
   );
   const reportPageNumber = useEffectEvent(() => onPageChange?.(pageNumber));
-  useLayoutEffect(() => restoreScrollPosition(), [slotHeight]);
-  useEffect(() => reportPageNumber(), [pageNumber]);
+  useLayoutEffect(() => void restoreScrollPosition(), [slotHeight]);
+  useEffect(() => void reportPageNumber(), [pageNumber]);
   useImperativeHandle(ref, () => ({
     goToPage: (targetNumber) => scrollerRef.current?.scrollTo({ top: (targetNumber - 1) * slotHeight }),
   }));

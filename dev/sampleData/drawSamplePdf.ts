@@ -33,7 +33,7 @@ interface PageStyle {
   seed: number;
 }
 
-const getScore = (seed: number, index: number): number => 48 + ((seed * 17 + index * 29) % 50);
+const getScore = (seed: number, index: number): number => 48 + ((seed * 23 + index * 29) % 50);
 
 function drawParagraphs(page: PDFPage, { font, seed }: PageStyle, top: number): void {
   for (let y = top, index = seed; y > 120; y -= 86, index++) {

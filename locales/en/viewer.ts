@@ -36,7 +36,6 @@ export const viewer = {
     extract: 'Extract',
     save: 'Save as new PDF',
     keepOnePage: 'A PDF needs at least one page.',
-    signed: 'This PDF is digitally signed. The signature will not be valid in the new file.',
     move: {
       action: 'Move',
       title: { one: 'Move 1 page', other: 'Move %{count} pages' },

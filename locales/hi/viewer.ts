@@ -38,7 +38,6 @@ export const viewer: typeof english = {
     extract: 'अलग करें',
     save: 'नई PDF सेव करें',
     keepOnePage: 'PDF में कम से कम एक पेज रहना ज़रूरी है।',
-    signed: 'इस PDF पर डिजिटल हस्ताक्षर है। नई फ़ाइल में वह मान्य नहीं रहेगा।',
     move: {
       action: 'खिसकाएँ',
       title: { one: '1 पेज खिसकाएँ', other: '%{count} पेज खिसकाएँ' },

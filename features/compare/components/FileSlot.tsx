@@ -37,13 +37,7 @@ export function FileSlot({ slot, files }: { slot: Slot; files: InputFiles }): Re
       ]}
     >
       <View style={styles.texts}>
-        <Text
-          size="caption"
-          weight="bold"
-          color={input ? 'text' : 'primary'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
+        <Text size="caption" weight="bold" color={input ? 'text' : 'primary'} numberOfLines={2}>
           {input?.name ?? slotName}
         </Text>
         <Text size="caption" color={input?.failure ? 'danger' : 'textSecondary'} numberOfLines={1}>

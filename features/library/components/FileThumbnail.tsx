@@ -15,6 +15,7 @@ import { createThumbnailStore, THUMBNAIL_DIMENSION_PX } from '../thumbnailStore'
 const ASPECT_RATIO = 0.8;
 
 function ThumbnailImage({ uri, kind }: { uri: string | undefined; kind: FileKind }): ReactNode {
+  const { colors } = useTheme();
   return uri ? (
     <Image
       testID="thumbnail"
@@ -25,7 +26,7 @@ function ThumbnailImage({ uri, kind }: { uri: string | undefined; kind: FileKind
       enforceEarlyResizing
       contentFit="cover"
       contentPosition={kind === 'pdf' ? 'top' : 'center'}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.paper }]}
     />
   ) : null;
 }
@@ -80,14 +81,10 @@ export function FileThumbnail(props: FileThumbnailProps): ReactNode {
   const { colors } = useTheme();
   const { icon, color, background } = getPlaceholder(props);
   const size = { width, height: width / ASPECT_RATIO, borderRadius: Math.min(12, width * 0.18) };
-  const hasPreview = !isEncrypted && !isMissing;
   return (
     <View style={[styles.frame, size, { backgroundColor: colors[background], borderColor: colors.border }]}>
-      {/* The icon would show through a transparent image. */}
-      {!(hasPreview && kind === 'image') && (
-        <Icon name={icon} size={Math.min(32, width * 0.55)} color={color} />
-      )}
-      {hasPreview && <FilePreview path={path} kind={kind} />}
+      <Icon name={icon} size={Math.min(32, width * 0.55)} color={color} />
+      {!isEncrypted && !isMissing && <FilePreview path={path} kind={kind} />}
     </View>
   );
 }

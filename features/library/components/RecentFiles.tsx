@@ -5,6 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
+import { splitFileName } from '@/services/files/fileNames';
 import type { LibraryFile } from '../libraryFile';
 import { useIsFileMissing, useRecentFiles } from '../useLibraryFiles';
 import { FileThumbnail } from './FileThumbnail';
@@ -35,8 +36,8 @@ function RecentFileTile({ file, isDisabled, onOpen }: RecentFilesProps & { file:
         isMissing={isMissing}
         width={TILE_WIDTH}
       />
-      <Text size="micro" weight="semibold" numberOfLines={1}>
-        {file.name}
+      <Text size="micro" weight="semibold" numberOfLines={2}>
+        {splitFileName(file.name).baseName}
       </Text>
     </Touchable>
   );

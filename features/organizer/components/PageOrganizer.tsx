@@ -92,7 +92,7 @@ export function PageOrganizer({ files, input, pageCount }: PageOrganizerProps): 
         onSelectAll={() => setSelectedNumbers(pages.map(({ pageNumber }) => pageNumber))}
         onClear={() => setSelectedNumbers([])}
       >
-        {input.isSigned && <Notice tone="warning" message={t('viewer.organizer.signed')} />}
+        {input.isSigned && <Notice tone="warning" message={t('tools.inputs.signed')} />}
       </SelectionSummary>
       <PageGrid
         source={input}

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import type { HeaderAction } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/constants/routes';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { describeFile } from '@/features/library/describeFile';
 import { createLibraryStore } from '@/features/library/libraryStore';
 import { useFileActions } from '@/features/library/useFileActions';
@@ -12,6 +12,7 @@ import { useFileMenu } from '@/features/library/useFileMenu';
 import { useIsFileMissing, useLibraryFiles } from '@/features/library/useLibraryFiles';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
+import { splitFileName } from '@/services/files/fileNames';
 import { PdfDocumentView } from '../components/PdfDocumentView';
 import { ZoomableImage } from '../components/ZoomableImage';
 
@@ -67,7 +68,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
     : [];
   return (
     <Screen
-      title={file?.name ?? t('common.tabs.Library')}
+      title={file ? splitFileName(file.name).baseName : t('common.tabs.Library')}
       subtitle={isAvailable ? describeFile(translation, file) : undefined}
       actions={headerActions}
     >
@@ -78,5 +79,13 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, marginTop: spacing.sm },
+  // Aligned with the header card.
+  content: {
+    flex: 1,
+    marginTop: spacing.sm,
+    marginHorizontal: 10,
+    borderTopLeftRadius: radius.md,
+    borderTopRightRadius: radius.md,
+    overflow: 'hidden',
+  },
 });
