@@ -38,6 +38,10 @@ defineScenes({
     await app.press('Search');
     await app.fillField('Search files', 'ration card');
   },
+  async 'library-recent'(app) {
+    await openSampleLibrary(app);
+    await app.press('See all');
+  },
   async 'library-sort'(app) {
     await openSampleLibrary(app);
     await app.press('Sort by');
@@ -99,6 +103,13 @@ defineScenes({
   async 'compare-empty'(app) {
     await app.launch();
     await app.navigate('Compare');
+  },
+  async 'compare-damaged'(app) {
+    await openSamplesInTool(app, [MARKSHEETS], /^Compare/);
+    await app.press('Choose the second PDF');
+    const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Files')]);
+    await chooser.setFiles({ name: 'Damaged.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(30) });
+    await app.getText('Choose another PDF').waitFor();
   },
   async 'compare-pairs'(app) {
     await openSamplesInTool(app, STUDY_PLANS, /^Compare/);

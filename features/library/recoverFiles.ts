@@ -1,5 +1,7 @@
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { inspectFile } from './importFiles';
+import { libraryFileCollection } from './libraryFile';
+import { getFileKey, type IndexEntry } from './libraryIndex';
 import { createLibraryStore } from './libraryStore';
 
 /**
@@ -19,4 +21,12 @@ export async function recoverFiles(runtime: AppRuntime, name: string): Promise<n
     }
   }
   return recoveredCount;
+}
+
+/** Sets an unreadable record aside and lists its file again, under the name in its key. */
+export async function rebuildRecord(runtime: AppRuntime, entry: IndexEntry): Promise<void> {
+  const isSetAside = await runtime.repository
+    .getCollection(libraryFileCollection)
+    .setAside(getFileKey(entry));
+  if (isSetAside) await recoverFiles(runtime, entry.name);
 }

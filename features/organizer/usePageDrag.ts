@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { ArrangedPage, Arrangement } from './arrangement';
 import { getAutoScrollStep, getCellIndex, type GridLayout } from './gridLayout';
 
-const LONG_PRESS_MS = 280;
+export const DRAG_DELAY_MS = 350;
 
 interface PageDragOptions {
   pages: Arrangement;
@@ -62,7 +62,7 @@ export function usePageDrag(options: PageDragOptions): PageDrag {
 
   const gesture = Gesture.Pan()
     .withTestId('pageDrag')
-    .activateAfterLongPress(LONG_PRESS_MS)
+    .activateAfterLongPress(DRAG_DELAY_MS)
     .maxPointers(1)
     .onStart(({ x, y }) => {
       'worklet';

@@ -5,6 +5,7 @@ export const library = {
   missing: 'File is missing',
   protected: 'Protected',
   unreadable: 'The details of “%{name}” could not be read. The file has been kept.',
+  repair: 'Repair',
   search: 'Search files',
   closeSearch: 'Close search',
   filters: { all: 'All', recent: 'Recent', pdf: 'PDF', image: 'Images' },

@@ -7,6 +7,7 @@ export const library: typeof english = {
   missing: 'फ़ाइल नहीं मिली',
   protected: 'सुरक्षित',
   unreadable: '“%{name}” की जानकारी पढ़ी नहीं जा सकी। फ़ाइल सुरक्षित रखी है।',
+  repair: 'ठीक करें',
   search: 'फ़ाइलें खोजें',
   closeSearch: 'खोज बंद करें',
   filters: { all: 'सभी', recent: 'हाल की', pdf: 'PDF', image: 'इमेज' },

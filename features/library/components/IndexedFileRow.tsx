@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { spacing } from '@/constants/theme';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { LibraryFile } from '../libraryFile';
 import type { IndexEntry } from '../libraryIndex';
+import { rebuildRecord } from '../recoverFiles';
 import { useLibraryFiles } from '../useLibraryFiles';
 
 interface IndexedFileRowProps {
@@ -15,6 +17,7 @@ interface IndexedFileRowProps {
 
 /** A list cell that reads its record only when it is rendered. */
 export function IndexedFileRow({ entry, renderRow }: IndexedFileRowProps): ReactNode {
+  const runtime = useRuntime();
   const { t } = useTranslation();
   const { files, isLoading } = useLibraryFiles([entry.id]);
   const [file] = files;
@@ -23,7 +26,11 @@ export function IndexedFileRow({ entry, renderRow }: IndexedFileRowProps): React
       {file && renderRow(file)}
       {isLoading && <SkeletonRows rowCount={1} />}
       {!file && !isLoading && (
-        <Notice tone="warning" message={t('library.unreadable', { name: entry.name })} />
+        <Notice
+          tone="warning"
+          message={t('library.unreadable', { name: entry.name })}
+          action={{ label: t('library.repair'), onPress: () => rebuildRecord(runtime, entry) }}
+        />
       )}
     </View>
   );

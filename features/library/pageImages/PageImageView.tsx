@@ -65,5 +65,5 @@ export function PageImageView(props: PageImageViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
-  page: { borderRadius: radius.sm, overflow: 'hidden' },
+  page: { borderRadius: radius.sm, overflow: 'hidden', pointerEvents: 'none' },
 });

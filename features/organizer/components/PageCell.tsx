@@ -7,8 +7,10 @@ import { Touchable } from '@/components/Touchable';
 import type { PdfSource } from '@/features/library/pageImages/PageImageSource';
 import { PageImageView } from '@/features/library/pageImages/PageImageView';
 import { useTranslation } from '@/hooks/useTranslation';
+import { playSelectionHaptic } from '@/utils/playSelectionHaptic';
 import type { ArrangedPage } from '../arrangement';
 import { CELL_PADDING, LABEL_HEIGHT, type GridLayout } from '../gridLayout';
+import { DRAG_DELAY_MS } from '../usePageDrag';
 
 const THUMBNAIL_DIMENSION_PX = 420;
 
@@ -48,6 +50,9 @@ export function PageCell({ isPlaceholder, onToggle, ...props }: PageCellProps): 
       label={t(labelKey, { ...page })}
       aria-checked={isSelected}
       onPress={() => onToggle(page.pageNumber)}
+      // Announces the drag just before it starts, and keeps the release from counting as a tap.
+      onLongPress={playSelectionHaptic}
+      delayLongPress={DRAG_DELAY_MS - 70}
       style={[styles.cell, { height: layout.cell.height }]}
     >
       <View style={isPlaceholder && styles.placeholder}>
