@@ -17,12 +17,16 @@ it('shows a notification after five minutes and not before', async () => {
   await app.advanceMinutes(4);
   expect(app.services.notifier.deliveredNotifications).toEqual([]);
   await app.advanceMinutes(1);
-  expect(app.services.notifier.deliveredNotifications).toMatchObject([{ title: 'Pay rent', body: 'Due: Today, 11:00 AM' }]);
+  expect(app.services.notifier.deliveredNotifications).toMatchObject([
+    { title: 'Pay rent', body: 'Due: Today, 11:00 AM' },
+  ]);
 });
 
 it('has one unread Inbox item after five minutes', async () => {
   const app = await addTaskDueInTwentyMinutes();
   await app.advanceMinutes(5);
   await app.press('Inbox, 1 unread');
-  expect(await screen.findByRole('button', { name: 'Pay rent, Due: Today, 11:00 AM, 10:45 AM, New' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Pay rent, Due: Today, 11:00 AM, 10:45 AM, New' }),
+  ).toBeOnTheScreen();
 });

@@ -21,12 +21,16 @@ async function reachReminderTime() {
 it('has an Inbox item and no notification at 23:30', async () => {
   const app = await reachReminderTime();
   await app.navigate('Inbox');
-  expect(await screen.findByRole('button', { name: 'Lock up, Due: Today, 11:45 PM, 11:30 PM, New' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Lock up, Due: Today, 11:45 PM, 11:30 PM, New' }),
+  ).toBeOnTheScreen();
   expect(app.services.notifier.deliveredNotifications).toEqual([]);
 });
 
 it('shows the notification at 07:00', async () => {
   const app = await reachReminderTime();
   await app.advanceMinutes(450);
-  expect(app.services.notifier.deliveredNotifications).toMatchObject([{ title: 'Lock up', fireAt: new Date('2027-01-12T07:00') }]);
+  expect(app.services.notifier.deliveredNotifications).toMatchObject([
+    { title: 'Lock up', fireAt: new Date('2027-01-12T07:00') },
+  ]);
 });

@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactNode {
         <SummarySettings />
         <SectionTitle title={t('settings.data')} />
         <StorageRows />
-<RowGroup>
+        <RowGroup>
           <ListRow
             title={t('settings.privacy')}
             subtitle={privacyNotes.join(' ')}

@@ -11,7 +11,10 @@ const TASK = { title: 'Pay rent', dueAt: new Date('2027-01-11T11:00').toISOStrin
 async function openInbox(permission: NotificationPermission = 'granted') {
   const services = createTestServices();
   services.notifier.setPermission(permission);
-  const app = await launchApp({ services, seed: (runtime) => runtime.getStore(createTaskStore).addTask(TASK) });
+  const app = await launchApp({
+    services,
+    seed: (runtime) => runtime.getStore(createTaskStore).addTask(TASK),
+  });
   await app.advanceMinutes(5);
   await app.navigate('Inbox');
   await screen.findByText('1 new');
@@ -20,7 +23,9 @@ async function openInbox(permission: NotificationPermission = 'granted') {
 
 it('marks its items read on open', async () => {
   const app = await openInbox();
-  await waitFor(() => expect(app.runtime.repository.getCollection(inboxCollection).listKeys(UNREAD_PREFIX)).toEqual([]));
+  await waitFor(() =>
+    expect(app.runtime.repository.getCollection(inboxCollection).listKeys(UNREAD_PREFIX)).toEqual([]),
+  );
 });
 
 it("opens an item's target", async () => {

@@ -5,7 +5,8 @@ import { launchApp, type TestApp } from '@/test/support/launchApp';
 
 const TASK = { title: 'Pay rent', dueAt: new Date('2027-01-11T11:00').toISOString(), reminderLeadMin: 15 };
 
-const launchWithTask = () => launchApp({ seed: (runtime) => runtime.getStore(createTaskStore).addTask(TASK) });
+const launchWithTask = () =>
+  launchApp({ seed: (runtime) => runtime.getStore(createTaskStore).addTask(TASK) });
 
 async function deliverAndTap(app: TestApp) {
   const { notifier } = app.services;

@@ -8,10 +8,13 @@ import { createTestBlock, saveBlocks, TODAY } from '@/test/support/plannerFixtur
 import { listCalendarDates } from '@/utils/calendarDate';
 
 async function seed(runtime: AppRuntime) {
-  await runtime.getStore(createTaskStore).addTask({ title: 'Pay rent', dueAt: new Date('2027-01-11T18:00').toISOString() });
+  await runtime
+    .getStore(createTaskStore)
+    .addTask({ title: 'Pay rent', dueAt: new Date('2027-01-11T18:00').toISOString() });
   await saveBlocks(runtime, [createTestBlock(), createTestBlock({ date: '2027-01-10', done: true })]);
   const { id } = await runtime.getStore(createGoalStore).addGoal({ title: 'Yoga', type: 'habit' });
-  for (const date of listCalendarDates('2027-01-03', 9)) await runtime.getStore(createCheckInStore).addCheckIn(id, date);
+  for (const date of listCalendarDates('2027-01-03', 9))
+    await runtime.getStore(createCheckInStore).addCheckIn(id, date);
 }
 
 it.each(['Tasks due: 1', 'Blocks: 1', 'Done yesterday: 100%'])('shows "%s" in the digest', async (label) => {

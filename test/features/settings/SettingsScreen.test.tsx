@@ -39,7 +39,9 @@ it('delivers a test notification although a reconciliation runs first', async ()
   await app.press('Send a test notification');
   await app.press('Daily digest', 'switch');
   await app.advanceMinutes(1);
-  expect(app.services.notifier.deliveredNotifications).toMatchObject([{ title: 'Notifications are working' }]);
+  expect(app.services.notifier.deliveredNotifications).toMatchObject([
+    { title: 'Notifications are working' },
+  ]);
 });
 
 it("says on iOS that the phone's own backup includes the data", async () => {
