@@ -2,7 +2,7 @@
 appId: app.dinpatra
 ---
 - runFlow: steps/onboard.yaml
-- runFlow: { file: steps/openTool.yaml, env: { TOOL: Convert image } }
+- runFlow: { file: steps/openTool.yaml, env: { TOOL: Convert images } }
 - longPressOn: first.jpg
 - tapOn: corrupt.jpg
 - tapOn: second.png

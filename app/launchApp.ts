@@ -2,6 +2,7 @@ import { settleRestore } from '@/features/backup/restoreStaging';
 import { startFocus } from '@/features/focus/startFocus';
 import { startLibrary } from '@/features/library/startLibrary';
 import { startReminders } from '@/features/reminders/startReminders';
+import { startRoutines } from '@/features/routines/startRoutines';
 import { createSettingsStore } from '@/features/settings/settingsStore';
 import { startJobs } from '@/features/tools/startJobs';
 import type { Services } from '@/services/interfaces/Services';
@@ -26,6 +27,6 @@ export async function openRuntime(services: Services, restartApp: () => void): P
 
 /** Starts the work that continues while the app is open. No screen waits for it. */
 export async function startFeatures(runtime: AppRuntime): Promise<void> {
-  const starts = [startJobs, startLibrary, startFocus, startReminders];
+  const starts = [startJobs, startLibrary, startFocus, startRoutines, startReminders];
   await Promise.all([runtime.repository.removeOtherGenerations(), ...starts.map((start) => start(runtime))]);
 }

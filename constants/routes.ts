@@ -26,8 +26,11 @@ export type RootStackParamList = {
   Viewer: { fileId: string; pageNumber?: number };
   BlockEditor: { date: CalendarDate; blockId?: string; startMin?: number };
   Templates: { date: CalendarDate };
+  Routines: undefined;
+  StudyPlan: { fileId?: string } | undefined;
   Focus: { date?: CalendarDate; blockId?: string } | undefined;
   TaskEditor: { taskId?: string; fileIds?: string[] } | undefined;
+  ApplicationChecklist: { taskId: string };
   GoalEditor: { goalId?: string } | undefined;
   GoalDetail: { goalId: string };
   Celebration: { goalId: string; dayCount: number };

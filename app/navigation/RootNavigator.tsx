@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { RootStackParamList } from '@/constants/routes';
+import { ApplicationChecklistScreen } from '@/features/applications/screens/ApplicationChecklistScreen';
 import { BackupScreen } from '@/features/backup/screens/BackupScreen';
 import { CompareScreen } from '@/features/compare/screens/CompareScreen';
 import { FocusScreen } from '@/features/focus/screens/FocusScreen';
@@ -14,8 +15,10 @@ import { OrganizerScreen } from '@/features/organizer/screens/OrganizerScreen';
 import { BlockEditorScreen } from '@/features/planner/screens/BlockEditorScreen';
 import { DigestScreen } from '@/features/reminders/screens/DigestScreen';
 import { ReviewScreen } from '@/features/reminders/screens/ReviewScreen';
+import { RoutinesScreen } from '@/features/routines/screens/RoutinesScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { useSettings } from '@/features/settings/settingsStore';
+import { StudyPlanScreen } from '@/features/studyPlan/screens/StudyPlanScreen';
 import { TaskEditorScreen } from '@/features/tasks/screens/TaskEditorScreen';
 import { TemplatesScreen } from '@/features/templates/screens/TemplatesScreen';
 import { ToolScreen } from '@/features/tools/screens/ToolScreen';
@@ -37,8 +40,11 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Viewer" component={ViewerScreen} />
           <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="Routines" component={RoutinesScreen} />
+          <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
           <Stack.Screen name="Focus" component={FocusScreen} />
           <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+          <Stack.Screen name="ApplicationChecklist" component={ApplicationChecklistScreen} />
           <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
           <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
           <Stack.Screen name="Celebration" component={CelebrationScreen} options={{ animation: 'fade' }} />
