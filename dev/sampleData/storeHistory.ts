@@ -60,6 +60,7 @@ function createDayRecords(date: CalendarDate, dayIndex: number): RawRecord[] {
       icon: 'book-open-variant',
       color: palette.indigo,
       mode: items.length > 0 ? 'checklist' : 'manual',
+      reminderLeadMin: null,
     } as const;
     return { ...createBlock(date, outline, items), done: items.length === 0 && (dayIndex + index) % 5 > 0 };
   });

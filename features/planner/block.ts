@@ -34,6 +34,8 @@ export const blockOutlineSchema = object({
     .matches(/^#[0-9a-f]{6}$/i)
     .required(),
   mode: string().oneOf(COMPLETION_MODES).required(),
+  /** Minutes before the start at which a reminder is due. Null is no reminder. */
+  reminderLeadMin: number().integer().min(0).nullable().default(null),
 }).test('timeRange', 'endMin must be greater than startMin', ({ startMin, endMin }) => endMin > startMin);
 
 const blockSchema = blockOutlineSchema.shape({
@@ -43,6 +45,8 @@ const blockSchema = blockOutlineSchema.shape({
   doneAt: instantSchema.nullable().default(null),
   templateId: string().nullable().default(null),
   items: array(checklistItemSchema).max(MAX_ITEMS_PER_BLOCK).required(),
+  /** The attached Library files. An id can outlive its file. */
+  fileIds: array(string().required()).default([]),
 });
 
 const blockDaySchema = object({

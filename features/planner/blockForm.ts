@@ -50,6 +50,7 @@ export function getNewFormValues(date: CalendarDate, range: TimeRange): BlockFor
     icon: 'star',
     color: palette.indigo,
     mode: 'manual',
+    reminderLeadMin: null,
     items: [],
     isSplit: false,
   };
@@ -100,6 +101,12 @@ export function buildBlocks(values: BlockFormValues, storedBlock: Block | undefi
     .filter((item) => item.text !== '');
   const block = withItems({ ...(storedBlock ?? createBlock(date, outline)), ...outline, date }, items, now);
   if (!isSplit) return { block };
-  const nextDayOutline: BlockOutline = { ...outline, startMin: 0, endMin: values.endMin, mode: 'manual' };
+  const nextDayOutline: BlockOutline = {
+    ...outline,
+    startMin: 0,
+    endMin: values.endMin,
+    mode: 'manual',
+    reminderLeadMin: null,
+  };
   return { block, nextDayBlock: createBlock(addCalendarDays(date, 1), nextDayOutline) };
 }

@@ -9,8 +9,8 @@ export function createItemDraft(text: string, textKey: string | null = null): It
 }
 
 export function getBlockOutline(block: BlockOutline): BlockOutline {
-  const { startMin, endMin, title, titleKey, icon, color, mode } = block;
-  return { startMin, endMin, title, titleKey, icon, color, mode };
+  const { startMin, endMin, title, titleKey, icon, color, mode, reminderLeadMin } = block;
+  return { startMin, endMin, title, titleKey, icon, color, mode, reminderLeadMin };
 }
 
 function attachItems(blockId: string, drafts: readonly ItemDraft[]): ChecklistItem[] {
@@ -32,6 +32,7 @@ export function createBlock(
     doneAt: null,
     templateId: null,
     items: attachItems(id, items),
+    fileIds: [],
   };
 }
 

@@ -20,6 +20,7 @@ export function expandScheduleEntry(
     title: t(`planner.presets.activities.${activityKey}`),
     titleKey: activityKey,
     mode: itemKeys.length > 0 ? 'checklist' : 'manual',
+    reminderLeadMin: null,
     items: itemKeys.map((itemKey) => t(`planner.presets.items.${itemKey}`)),
     itemKeys,
   };

@@ -21,6 +21,7 @@ export function createTestBlock({
       icon: 'book-open-variant',
       color: palette.indigo,
       mode: itemTexts ? 'checklist' : 'manual',
+      reminderLeadMin: null,
     },
     itemTexts?.map((text) => createItemDraft(text)),
   );
