@@ -1,13 +1,17 @@
 import { JobError } from '@/services/jobs/JobError';
 import type { CompressPdfOptions } from '@/services/tools/optionSchemas';
 import type { ToolContext, ToolOutput } from '@/services/tools/ToolDefinition';
-import { getPages } from '../pageTree';
+import { toName } from '../objects';
+import { getPages, type PdfPage } from '../pageTree';
+import type { PdfDocument } from '../PdfDocument';
 import { createCompressor, type CompressedFile, type Compressor } from './createCompressor';
 import { LEVEL_SETTINGS, SIZE_LIMIT_SETTINGS } from './imageSettings';
 import { withPdfDocument } from '../reader/openPdfDocument';
 
 // The smaller of the two meanings of KB, so that the output passes a limit in either.
 const BYTES_PER_KB = 1000;
+// A print profile, a design tool's editable source and stored thumbnails. None is part of what a page shows.
+const PRODUCTION_KEYS = ['OutputIntents', 'PieceInfo', 'Thumb'];
 
 /** Bisects the settings for the best quality that fits. When none fits, returns the smallest file. */
 async function searchSettings(
@@ -40,6 +44,15 @@ async function searchSettings(
   return searchRange(0, candidates.length - 1, 0);
 }
 
+/** Returns whether there was any. It can be most of a file, but has uses, so it is removed as a last resort. */
+function removeProductionData({ catalog }: PdfDocument, pages: PdfPage[]): boolean {
+  let isRemoved = false;
+  for (const dict of [catalog, ...pages.map((page) => page.dict)]) {
+    for (const key of PRODUCTION_KEYS) isRemoved = dict.delete(toName(key)) || isRemoved;
+  }
+  return isRemoved;
+}
+
 /** The output is never larger than the input: when nothing is gained, it is a copy. */
 export function compressPdf(tool: ToolContext<CompressPdfOptions>): Promise<ToolOutput[]> {
   const { fileStore } = tool.services;
@@ -65,7 +78,11 @@ export function compressPdf(tool: ToolContext<CompressPdfOptions>): Promise<Tool
 
     const maxSizeBytes = Math.floor(maxSizeKb * BYTES_PER_KB);
     if (inputSizeBytes <= maxSizeBytes) return [await copyInput()];
-    const file = await searchSettings(tool, await createCompressor(tool, pdf, pages), maxSizeBytes);
+    const compressor = await createCompressor(tool, pdf, pages);
+    let file = await searchSettings(tool, compressor, maxSizeBytes);
+    if (file.sizeBytes > maxSizeBytes && removeProductionData(pdf, pages)) {
+      file = await searchSettings(tool, compressor, maxSizeBytes);
+    }
     if (file.sizeBytes <= maxSizeBytes) return [file.output];
     const smallestSizeBytes = Math.min(file.sizeBytes, inputSizeBytes);
     const message = `smallestSizeBytes=${smallestSizeBytes} exceeds maxSizeBytes=${maxSizeBytes}`;

@@ -1,4 +1,3 @@
-import { Zlib } from 'fflate';
 import { PDFName, PDFStream, type PDFRef } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { JobError } from '@/services/jobs/JobError';
@@ -6,10 +5,12 @@ import type { ToolContext } from '@/services/tools/ToolDefinition';
 import { getName, setEntry } from '../objects';
 import type { PdfDocument } from '../PdfDocument';
 import { decodeStreamChunks, getFilterNames } from '../streams/decodeStream';
+import { deflateChunks } from '../streams/deflateChunks';
 import { getStreamBody, LazyStream } from '../streams/LazyStream';
 import { createFileBody } from '../streams/StreamBody';
 import { writeOutputFile, type OutputFile } from '../writer/OutputFile';
 
+const DEFLATE_LEVEL = 6;
 const MIN_STORED_LENGTH = 256;
 const INEFFICIENT_FILTERS = ['ASCII85Decode', 'ASCIIHexDecode', 'LZWDecode', 'RunLengthDecode'];
 
@@ -31,17 +32,15 @@ async function writeDeflated(
   output: OutputFile,
   checkpoint: Checkpoint,
 ): Promise<boolean> {
-  const zlib = new Zlib({ level: 6 }, (bytes) => output.writeBytes(bytes));
   try {
-    for (const chunk of decodeStreamChunks(stream)) {
-      zlib.push(chunk);
+    for (const chunk of deflateChunks(decodeStreamChunks(stream), DEFLATE_LEVEL)) {
+      output.writeBytes(chunk);
       await checkpoint.yieldIfDue();
     }
   } catch (error) {
     if (error instanceof JobError && error.code !== 'interrupted') return false;
     throw error;
   }
-  zlib.push(new Uint8Array(0), true);
   return true;
 }
 

@@ -172,6 +172,16 @@ describe('to a maximum size', () => {
     expect([notice, bytes.equals(await scan)]).toEqual(['alreadySmall', true]);
   });
 
+  it('removes a print profile that alone exceeds the limit', async () => {
+    const input = drawPdf(async (pdf) => {
+      const { context, catalog } = pdf;
+      pdf.addPage().drawText('Balance');
+      const profileRef = context.register(context.flateStream(await createPhoto().raw().toBuffer()));
+      catalog.set(PDFName.of('OutputIntents'), context.obj([{ DestOutputProfile: profileRef }]));
+    });
+    expect(await readPageTexts((await compress(input, { maxSizeKb: 10 })).bytes)).toEqual(['Balance']);
+  });
+
   it('fails with a smallest size that a second run can reach', async () => {
     const { error } = await runTool('compressPdf', await scan, { maxSizeKb: 1 });
     expect(error?.code).toBe('targetSizeUnreachable');
