@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { lightenColor } from '@/utils/lightenColor';
 
 interface IconProps {
   name: IconName;
@@ -14,6 +15,8 @@ interface IconProps {
 
 /** A decorative icon. The control around it carries the label. */
 export function Icon({ name, size = 22, color = 'text', accent }: IconProps): ReactNode {
-  const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={accent ?? colors[color]} />;
+  const { colors, colorScheme } = useTheme();
+  // The palette is made for light surfaces, and is too dim on dark ones.
+  const accentColor = accent && colorScheme === 'dark' ? lightenColor(accent, 0.35) : accent;
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={accentColor ?? colors[color]} />;
 }
