@@ -118,5 +118,6 @@ defineScenes({
   async 'compare-zoomed'(app) {
     await openSamplesInTool(app, STUDY_PLANS, /^Compare/);
     await app.press('Zoom in on page 1');
+    await app.page.locator('[data-page-number="1"]').nth(1).waitFor();
   },
 });

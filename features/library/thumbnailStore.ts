@@ -3,16 +3,18 @@ import type { FilePath } from '@/services/interfaces/FileStore';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 import { LIBRARY_DIRECTORY } from './libraryFile';
-import { PAGE_IMAGE_DPI } from './pageImages/PageImageSource';
+import { PAGE_IMAGE_DPI, PageImageSource } from './pageImages/PageImageSource';
 
 export const THUMBNAIL_DIRECTORY: FilePath = 'cache/thumbnails';
-export const THUMBNAIL_DIMENSION_PX = 240;
+const THUMBNAIL_DIMENSION_PX = 240;
 export const MAX_THUMBNAIL_COUNT = 300;
 
 /** A bounded cache of the first pages of the Library's unencrypted PDFs. */
 export interface ThumbnailStore {
   /** Resolves to the image's URI, or to undefined when `signal` is aborted before the request's turn. */
   loadThumbnail(pdfPath: FilePath, signal?: AbortSignal): Promise<string | undefined>;
+  /** The same for a PDF outside the Library. The image is not cached, and is deleted when `signal` is aborted. */
+  loadTemporaryThumbnail(pdfPath: FilePath, signal: AbortSignal): Promise<string | undefined>;
   deleteThumbnail(pdfPath: FilePath): void;
 }
 
@@ -58,7 +60,32 @@ export function createThumbnailStore({ services }: AppRuntime): ThumbnailStore {
     }
   }
 
+  async function renderTemporaryThumbnail(
+    pdfPath: FilePath,
+    signal: AbortSignal,
+  ): Promise<string | undefined> {
+    // It also decrypts an input that is encrypted and needs no password.
+    const pageImages = new PageImageSource(services, { path: pdfPath });
+    const path = createTemporaryPath('jpg');
+    try {
+      const image = await pageImages.loadImage(
+        { pageIndex: 0, maxDimensionPx: THUMBNAIL_DIMENSION_PX },
+        signal,
+      );
+      if (image) await fileStore.moveFile(image.path, path);
+    } finally {
+      await pageImages.close();
+    }
+    if (signal.aborted) {
+      fileStore.deletePath(path);
+      return undefined;
+    }
+    signal.addEventListener('abort', () => fileStore.deletePath(path));
+    return fileStore.getUri(path);
+  }
+
   return {
+    loadTemporaryThumbnail: (pdfPath, signal) => enqueueTask(() => renderTemporaryThumbnail(pdfPath, signal)),
     async loadThumbnail(pdfPath, signal) {
       const path = getThumbnailPath(pdfPath);
       if (!isCached(path)) {

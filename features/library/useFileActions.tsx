@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Dialog } from '@/components/Dialog';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressDialog } from '@/components/ProgressDialog';
 import { showToast } from '@/components/Toast';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureStore, useServices } from '@/hooks/useRuntime';
@@ -88,13 +87,12 @@ export function useFileActions(): FileActions {
       });
     },
     progressDialog: zipPercent !== undefined && (
-      <Dialog
+      <ProgressDialog
         title={t('library.zip.title')}
         message={t('library.zip.message')}
-        onClose={() => activeExportRef.current?.abort()}
-      >
-        <ProgressBar label={t('library.zip.title')} progress={zipPercent / 100} />
-      </Dialog>
+        percent={zipPercent}
+        onCancel={() => activeExportRef.current?.abort()}
+      />
     ),
   };
 }

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
+import { useBackButton } from '@/hooks/useBackButton';
 import { toggleItem } from '@/utils/toggleItem';
 import type { IndexEntry } from './libraryIndex';
 
@@ -17,21 +16,14 @@ export interface FileSelection {
 export function useFileSelection(entries: IndexEntry[]): FileSelection {
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const isActive = selectedIds !== undefined;
-  const handlesBackPress = useIsFocused() && isActive && Platform.OS === 'android';
-  useEffect(() => {
-    if (!handlesBackPress) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSelectedIds(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBackPress]);
+  const endSelection = (): void => setSelectedIds(undefined);
+  useBackButton(isActive ? endSelection : undefined);
   const listedIds = new Set(isActive ? entries.map(({ id }) => id) : []);
   return {
     isActive,
     ids: (selectedIds ?? []).filter((id) => listedIds.has(id)),
     selectFiles: setSelectedIds,
     toggleFile: (id) => setSelectedIds((ids = []) => toggleItem(ids, id)),
-    endSelection: () => setSelectedIds(undefined),
+    endSelection,
   };
 }

@@ -14,8 +14,6 @@ export interface ZipEntry {
   /** The path inside the archive. It must be unique and already sanitized. */
   name: string;
   path: FilePath;
-  /** Worth its time for text only; PDFs and images are compressed already. */
-  isCompressed?: boolean;
 }
 
 export interface ZipOptions {
@@ -39,12 +37,12 @@ function measureEntries(fileStore: FileStore, entries: ZipEntry[]): number {
 async function appendEntry(
   fileStore: FileStore,
   zip: Zip,
-  { name, path, isCompressed }: ZipEntry,
+  { name, path }: ZipEntry,
   checkpoint: Checkpoint,
   onChunk: (length: number) => void,
 ): Promise<void> {
   // Level 0 is used instead of the stored method, whose streamed form java.util.zip.ZipInputStream rejects.
-  const stream = new ZipDeflate(name, { level: isCompressed ? 3 : 0 });
+  const stream = new ZipDeflate(name, { level: 0 });
   zip.add(stream);
   const reader = fileStore.openReader(path);
   try {

@@ -9,8 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { FileKind } from '@/services/tools/ToolDefinition';
 import { LIBRARY_DIRECTORY } from '../libraryFile';
-import { usePageImage } from '../pageImages/usePageImage';
-import { createThumbnailStore, THUMBNAIL_DIMENSION_PX } from '../thumbnailStore';
+import { createThumbnailStore } from '../thumbnailStore';
 
 const ASPECT_RATIO = 0.8;
 
@@ -31,28 +30,23 @@ function ThumbnailImage({ uri, kind }: { uri: string | undefined; kind: FileKind
   ) : null;
 }
 
-function CachedFirstPage({ path }: { path: FilePath }): ReactNode {
-  const { loadThumbnail } = useFeatureStore(createThumbnailStore);
+function FirstPage({ path }: { path: FilePath }): ReactNode {
+  const thumbnails = useFeatureStore(createThumbnailStore);
   const [uri, setUri] = useState<string>();
   useEffect(() => {
     const controller = new AbortController();
+    const isInLibrary = path.startsWith(`${LIBRARY_DIRECTORY}/`);
+    const loadThumbnail = isInLibrary ? thumbnails.loadThumbnail : thumbnails.loadTemporaryThumbnail;
     // A file that cannot be rendered keeps its icon.
     loadThumbnail(path, controller.signal).then(setUri, () => setUri(undefined));
     return () => controller.abort();
-  }, [loadThumbnail, path]);
+  }, [path, thumbnails]);
   return <ThumbnailImage kind="pdf" uri={uri} />;
-}
-
-/** The image of a file outside the Library is deleted with the view. */
-function TemporaryFirstPage({ path }: { path: FilePath }): ReactNode {
-  const { image } = usePageImage({ path, pageIndex: 0, maxDimensionPx: THUMBNAIL_DIMENSION_PX });
-  return <ThumbnailImage kind="pdf" uri={image?.uri} />;
 }
 
 function FilePreview({ path, kind }: { path: FilePath; kind: FileKind }): ReactNode {
   const { fileStore } = useServices();
   if (kind === 'image') return <ThumbnailImage kind="image" uri={fileStore.getUri(path)} />;
-  const FirstPage = path.startsWith(`${LIBRARY_DIRECTORY}/`) ? CachedFirstPage : TemporaryFirstPage;
   return <FirstPage key={path} path={path} />;
 }
 

@@ -59,6 +59,15 @@ describe('thumbnailStore', () => {
     expect(openDocument).toHaveBeenCalledTimes(1);
   });
 
+  it('keeps only the image of a temporary thumbnail, until its signal is aborted', async () => {
+    const { runtime, fileStore, file } = await setUpFile(await createProtectedPdfBytes(''));
+    const controller = new AbortController();
+    await createThumbnailStore(runtime).loadTemporaryThumbnail(file.uri, controller.signal);
+    expect(fileStore.listNames(TEMPORARY_DIRECTORY)).toEqual([expect.stringMatching(/\.jpg$/)]);
+    controller.abort();
+    expect(fileStore.listNames(TEMPORARY_DIRECTORY)).toEqual([]);
+  });
+
   it('keeps at most 300 thumbnails', async () => {
     const { runtime, fileStore, file } = await setUpFile();
     for (let index = 0; index < MAX_THUMBNAIL_COUNT; index++) {
