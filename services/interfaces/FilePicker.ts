@@ -1,3 +1,8 @@
+import type { FilePath } from './FileStore';
+
+/** Where the gallery and the camera leave their copies. A kill before `releaseFile` strands one there. */
+export const PICKER_SCRATCH_DIRECTORY: FilePath = 'cache/ImagePicker';
+
 export interface PickedFile {
   /** Valid for `FileStore.importFile` only. */
   uri: string;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ToolId } from '@/constants/toolIds';
 import { TEMPORARY_DIRECTORY } from '@/services/files/temporaryFiles';
+import { PICKER_SCRATCH_DIRECTORY } from '@/services/interfaces/FilePicker';
 import { IMAGE_CODEC_SCRATCH_DIRECTORY } from '@/services/interfaces/ImageCodec';
 import { createFailure } from '@/services/jobs/JobError';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
@@ -19,6 +20,8 @@ import {
 import { createInputCopyStore } from '../inputs/inputCopyStore';
 import type { InputFile } from '../inputs/InputFile';
 
+const SCRATCH_DIRECTORIES = [TEMPORARY_DIRECTORY, IMAGE_CODEC_SCRATCH_DIRECTORY, PICKER_SCRATCH_DIRECTORY];
+
 export interface JobStart {
   toolId: ToolId;
   inputs: Pick<InputFile, 'name' | 'path' | 'sizeBytes' | 'password'>[];
@@ -31,7 +34,7 @@ export interface JobStart {
 export interface JobStore {
   /** The progress of each running job, in whole percent. It changes too often to be stored. */
   progressStore: StoreApi<Partial<Record<string, number>>>;
-  /** Startup awaits this. Deletes temporary files and fails the jobs that the last launch left running. */
+  /** Runs at launch. Deletes temporary files and fails the jobs that the last launch left running. */
   recoverJobs(): Promise<void>;
   /** The record exists when this returns. `completion` resolves to its final value. */
   startJob(start: JobStart): { jobId: string; completion: Promise<ProcessingJob | undefined> };
@@ -105,8 +108,7 @@ export function createJobStore(runtime: AppRuntime): JobStore {
     progressStore,
 
     async recoverJobs() {
-      fileStore.deletePath(TEMPORARY_DIRECTORY);
-      fileStore.deletePath(IMAGE_CODEC_SCRATCH_DIRECTORY);
+      for (const directory of SCRATCH_DIRECTORIES) fileStore.deletePath(directory);
       const activeJobs = (await jobs.readMany(jobs.listKeys())).filter(
         (job) => isActive(job) && !controllers.has(job.id),
       );

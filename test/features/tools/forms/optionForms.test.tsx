@@ -1,4 +1,3 @@
-import '@/services/device/installTextDecoder';
 import { screen } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib/cjs';
 import type { ToolId } from '@/constants/toolIds';

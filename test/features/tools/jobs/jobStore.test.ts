@@ -190,3 +190,12 @@ it('keeps 20 jobs, and a failed one longest', async () => {
   expect(listJobIds()).toHaveLength(20);
   expect(listJobIds()).toContain(failedJob!.id);
 });
+
+it.each(['cache/temporary', 'cache/ImageManipulator', 'cache/ImagePicker', 'inputs'])(
+  'deletes a stranded file in %s at launch',
+  async (directory) => {
+    writeFileBytes(services.fileStore, `${directory}/stranded.jpg`, Uint8Array.of(1));
+    await restartRuntime();
+    expect(services.fileStore.listNames(directory)).toEqual([]);
+  },
+);
