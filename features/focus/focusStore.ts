@@ -25,6 +25,8 @@ export interface FocusStore {
   startSession(plannedMin: number, block?: BlockReference): Promise<void>;
   applyAction(action: FocusAction): Promise<void>;
   completeDueSession(): Promise<void>;
+  /** Keeps the session linked to its block when that is one of `blockIds`, which moved to `blockDate`. */
+  relinkSession(blockIds: readonly string[], blockDate: CalendarDate): Promise<void>;
   /** Clears a completed session's result. The session stays in the history. */
   dismissResult(): Promise<void>;
   /** Returns the total of the ended sessions that started on `dates`. */
@@ -67,6 +69,10 @@ export function createFocusStore({ repository, services: { clock } }: AppRuntime
     },
     applyAction: (action) => changeSession((session) => applyFocusAction(session, action, clock.getNow())),
     completeDueSession,
+    relinkSession: (blockIds, blockDate) =>
+      changeSession((session) =>
+        blockIds.some((id) => id === session.blockId) ? { ...session, blockDate } : session,
+      ),
     async dismissResult() {
       await current.update(CURRENT_FOCUS_KEY, (session) =>
         session && isActive(session) ? session : undefined,

@@ -8,6 +8,7 @@ import {
   checkInCollection,
   getCelebrationKey,
   getCheckInKey,
+  staleSummaryCollection,
   type Celebration,
   type Goal,
   type GoalCheckIn,
@@ -31,6 +32,8 @@ export interface CheckInStore {
   readStreakOnDate(goal: Goal, date: CalendarDate): Promise<number>;
   /** Resolves to undefined when nothing was added, as for a habit that already has a check-in on `date`. */
   addCheckIn(goalId: string, date: CalendarDate, amount?: number): Promise<CheckInResult | undefined>;
+  /** Like `addCheckIn`, for a check-in whose id the caller chooses. */
+  insertCheckIn(checkIn: GoalCheckIn): Promise<CheckInResult | undefined>;
   /** Removes the check-ins of `date`, or only the one with `checkInId`. */
   removeCheckIn(goalId: string, date: CalendarDate, checkInId?: string): Promise<void>;
   /** Recomputes the goal's derived fields, which a kill between two writes leaves behind its check-ins. */
@@ -42,6 +45,7 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
   const inboxStore = runtime.getStore(createInboxStore);
   const months = runtime.repository.getCollection(checkInCollection);
   const celebrations = runtime.repository.getCollection(celebrationCollection);
+  const staleSummaries = runtime.repository.getCollection(staleSummaryCollection);
   const enqueueTask = createTaskQueue();
 
   async function readCheckIns(goalId: string): Promise<GoalCheckIn[]> {
@@ -55,9 +59,9 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
   async function saveSummary(goalId: string): Promise<Goal | undefined> {
     const checkIns = await readCheckIns(goalId);
     const goal = await goalStore.readGoal(goalId);
-    if (!goal) return undefined;
-    const nextGoal = summarizeGoal(goal, checkIns);
-    if (JSON.stringify(nextGoal) !== JSON.stringify(goal)) await goalStore.saveGoal(nextGoal);
+    const nextGoal = goal && summarizeGoal(goal, checkIns);
+    if (nextGoal && JSON.stringify(nextGoal) !== JSON.stringify(goal)) await goalStore.saveGoal(nextGoal);
+    await staleSummaries.remove(goalId);
     return nextGoal;
   }
 
@@ -79,6 +83,7 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
     const key = getCheckInKey(goalId, date);
     const month = (await months.read(key)) ?? [];
     const isDuplicate = type === 'habit' && month.some((other) => other.date === date);
+    await staleSummaries.write(goalId, true);
     if (!isDuplicate) await months.write(key, [...month, checkIn]);
     if (months.isUnreadable(key)) return undefined;
     const goal = await saveSummary(goalId);
@@ -87,6 +92,7 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
   }
 
   async function removeCheckIn(goalId: string, date: CalendarDate, checkInId?: string): Promise<void> {
+    await staleSummaries.write(goalId, true);
     await months.update(getCheckInKey(goalId, date), (month = []) => {
       const remainingCheckIns = month.filter((checkIn) =>
         checkInId === undefined ? checkIn.date !== date : checkIn.id !== checkInId,
@@ -111,6 +117,7 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
     },
     addCheckIn: (goalId, date, amount = 1) =>
       enqueueTask(() => addCheckIn({ id: createId(), goalId, date, amount })),
+    insertCheckIn: (checkIn) => enqueueTask(() => addCheckIn(checkIn)),
     removeCheckIn: (goalId, date, checkInId) => enqueueTask(() => removeCheckIn(goalId, date, checkInId)),
     refreshSummary: (goalId) => enqueueTask(() => refreshSummary(goalId)),
   };

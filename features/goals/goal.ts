@@ -27,6 +27,8 @@ const goalSchema = object({
   achieved: boolean().default(false),
   archived: boolean().default(false),
   createdAt: instantSchema.required(),
+  /** True for a target that counts pages and is advanced by the blocks of its study plan. */
+  isStudyPlan: boolean().default(false),
   // `summarizeGoal` derives the remaining fields from the check-ins, so that lists need not read those.
   currentValue: number().default(0),
   /** The length of the run that ends at `lastCheckIn`. `getStreakOnDate` gives the streak to show. */
@@ -42,13 +44,15 @@ export type GoalType = Goal['type'];
 
 /** The fields that the user edits. */
 export type GoalDraft = Pick<Goal, 'title' | 'type'> &
-  Partial<Pick<Goal, 'term' | 'targetValue' | 'unit' | 'dueDate' | 'reminderTime'>>;
+  Partial<Pick<Goal, 'term' | 'targetValue' | 'unit' | 'dueDate' | 'reminderTime' | 'isStudyPlan'>>;
 
 const checkInSchema = object({
   id: string().required(),
   goalId: string().required(),
   date: calendarDateSchema.required(),
   amount: number().positive().required(),
+  /** In a study plan, the first of the `amount` pages that were read. */
+  firstPage: number().integer().min(1),
 });
 
 export type GoalCheckIn = InferType<typeof checkInSchema>;
@@ -70,6 +74,9 @@ export const checkInCollection = { name: 'goalCheckIn', schema: array(checkInSch
 
 /** Keys are `<goalId>/<startDate>/<dayCount>`. */
 export const celebrationCollection = { name: 'goalCelebration', schema: celebrationSchema };
+
+/** A key is the id of a goal whose check-ins are changing. It is removed once the goal's summary is stored. */
+export const staleSummaryCollection = { name: 'goalStaleSummary', schema: boolean().required() };
 
 export function getGoalKey({ id, archived, achieved }: Goal): string {
   if (archived) return `archived/${id}`;

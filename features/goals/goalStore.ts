@@ -23,12 +23,14 @@ export interface GoalStore {
   /** Resolves to undefined when the goal is deleted or unreadable. */
   readGoal(goalId: string): Promise<Goal | undefined>;
   hasGoal(goalId: string): boolean;
-  addGoal(draft: GoalDraft): Promise<Goal>;
+  addGoal(draft: GoalDraft, id?: string): Promise<Goal>;
   updateGoal(goalId: string, changes: GoalChanges): Promise<void>;
   /** Stores `goal` as it is. */
   saveGoal(goal: Goal): Promise<boolean>;
   /** Deletes its check-ins too. Resolves to the function that restores everything. */
   deleteGoal(goalId: string): Promise<() => Promise<void>>;
+  /** Removes the check-ins and celebrations that a kill during `deleteGoal` left without their goal. */
+  removeOrphanRecords(): Promise<void>;
 }
 
 export function createGoalStore({ repository, services: { clock } }: AppRuntime): GoalStore {
@@ -48,9 +50,9 @@ export function createGoalStore({ repository, services: { clock } }: AppRuntime)
     readGoal,
     saveGoal,
     hasGoal: (goalId) => findKeys(goalId).length > 0,
-    async addGoal(draft) {
+    async addGoal(draft, id = createId()) {
       const createdAt = clock.getNow().toISOString();
-      const goal = goalCollection.schema.cast({ ...draft, id: createId(), createdAt });
+      const goal = goalCollection.schema.cast({ ...draft, id, createdAt });
       await saveGoal(goal);
       return goal;
     },
@@ -67,6 +69,14 @@ export function createGoalStore({ repository, services: { clock } }: AppRuntime)
         await Promise.all([restoreCheckIns(), restoreCelebrations()]);
         await restoreGoal();
       };
+    },
+    async removeOrphanRecords() {
+      const goalIds = new Set(goals.listKeys().map((key) => key.split('/')[1]));
+      const isOrphan = (key: string): boolean => !goalIds.has(key.split('/')[0]);
+      await Promise.all([
+        removeRecords(checkIns, checkIns.listKeys().filter(isOrphan)),
+        removeRecords(celebrations, celebrations.listKeys().filter(isOrphan)),
+      ]);
     },
   };
 }

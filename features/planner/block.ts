@@ -11,6 +11,9 @@ export const MAX_BLOCKS_PER_DAY = 100;
 
 export const COMPLETION_MODES = ['manual', 'checklist'] as const;
 
+/** The `titleKey` of a study block, whose title is its page range. */
+export const STUDY_TITLE_KEY = 'studyPages';
+
 const checklistItemSchema = object({
   id: string().required(),
   blockId: string().required(),
@@ -38,6 +41,13 @@ export const blockOutlineSchema = object({
   reminderLeadMin: number().integer().min(0).nullable().default(null),
 }).test('timeRange', 'endMin must be greater than startMin', ({ startMin, endMin }) => endMin > startMin);
 
+const studyPagesSchema = object({
+  goalId: string().required(),
+  fileId: string().required(),
+  firstPage: number().integer().min(1).required(),
+  lastPage: number().integer().min(1).required(),
+});
+
 const blockSchema = blockOutlineSchema.shape({
   id: string().required(),
   date: calendarDateSchema.required(),
@@ -47,6 +57,8 @@ const blockSchema = blockOutlineSchema.shape({
   items: array(checklistItemSchema).max(MAX_ITEMS_PER_BLOCK).required(),
   /** The attached Library files. An id can outlive its file. */
   fileIds: array(string().required()).default([]),
+  /** The pages that the block covers, when a study plan created it. */
+  study: studyPagesSchema.nullable().default(null),
 });
 
 const blockDaySchema = object({
@@ -60,6 +72,8 @@ export type BlockOutline = InferType<typeof blockOutlineSchema>;
 export type Block = InferType<typeof blockSchema>;
 export type BlockDay = InferType<typeof blockDaySchema>;
 export type TimeRange = Pick<Block, 'startMin' | 'endMin'>;
+/** Page numbers start at 1, and both ends are inclusive. */
+export type PageRange = Pick<InferType<typeof studyPagesSchema>, 'firstPage' | 'lastPage'>;
 
 /** Keyed by date. A day without blocks has no record. */
 export const blockDayCollection = { name: 'blockDay', schema: blockDaySchema };

@@ -33,6 +33,7 @@ export function createBlock(
     templateId: null,
     items: attachItems(id, items),
     fileIds: [],
+    study: null,
   };
 }
 
@@ -73,6 +74,21 @@ export function canBeDone(block: Block): boolean {
 export function sortByTime<Range extends TimeRange>(ranges: readonly Range[]): Range[] {
   return [...ranges].sort(
     (first, second) => first.startMin - second.startMin || second.endMin - first.endMin,
+  );
+}
+
+/** Adds those of `addedBlocks` whose id is not in `blocks`. */
+export function mergeBlocks(blocks: readonly Block[], addedBlocks: readonly Block[]): Block[] {
+  return [...blocks, ...addedBlocks.filter(({ id }) => !blocks.some((block) => block.id === id))];
+}
+
+/** True for blocks with the same time and the same title, in any language. Each study block is distinct. */
+export function isSameActivity(first: Block, second: Block): boolean {
+  return (
+    first.study === null &&
+    first.startMin === second.startMin &&
+    first.endMin === second.endMin &&
+    (first.title === second.title || (first.titleKey !== null && first.titleKey === second.titleKey))
   );
 }
 

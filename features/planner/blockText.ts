@@ -1,15 +1,24 @@
 import type { Translation } from '@/hooks/useTranslation';
 import { plannerPresets } from '@/locales/en/plannerPresets';
 import type { Translate } from '@/locales/translate';
-import type { Block, ChecklistItem, TimeRange } from './block';
+import { STUDY_TITLE_KEY, type Block, type ChecklistItem, type PageRange, type TimeRange } from './block';
 import { formatPercent, type Completion } from './completion';
 
 function isKeyOf<Table extends object>(table: Table, key: string | null): key is keyof Table & string {
   return key !== null && Object.keys(table).includes(key);
 }
 
-/** Returns the title in the current language when it is a preset, otherwise as the user typed it. */
-export function getBlockTitle({ title, titleKey }: Pick<Block, 'title' | 'titleKey'>, t: Translate): string {
+/** Returns text such as "Pages 41–58". */
+export function formatPageRange({ firstPage, lastPage }: PageRange, t: Translate): string {
+  return t(firstPage === lastPage ? 'studyPlan.page' : 'studyPlan.pages', { firstPage, lastPage });
+}
+
+/** Returns the title in the current language when it is a preset or a page range, otherwise as the user typed it. */
+export function getBlockTitle(
+  { title, titleKey, study }: Pick<Block, 'title' | 'titleKey'> & Partial<Pick<Block, 'study'>>,
+  t: Translate,
+): string {
+  if (study && titleKey === STUDY_TITLE_KEY) return formatPageRange(study, t);
   return isKeyOf(plannerPresets.activities, titleKey) ? t(`planner.presets.activities.${titleKey}`) : title;
 }
 

@@ -1,7 +1,8 @@
+import { createFocusStore } from '@/features/focus/focusStore';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { blockDayCollection, MAX_BLOCKS_PER_DAY, type Block } from './block';
-import { sortByTime, withDone, withItemChecked } from './blockRules';
+import { mergeBlocks, sortByTime, withDone, withItemChecked } from './blockRules';
 
 /** `changed` holds when the write failed too, because the change is kept in memory and retried. */
 export type DayChangeResult = 'changed' | 'dayFull' | 'unreadable';
@@ -21,13 +22,22 @@ export interface PlannerStore {
   saveBlock(block: Block): Promise<DayChangeResult>;
   /** Saves every part of an edit or none. `storedBlock` is removed when the block moved to another date. */
   saveEdit(edit: BlockEdit, storedBlock?: BlockReference): Promise<DayChangeResult>;
+  /** Moves the blocks with `blockIds`. A kill leaves each of them on at least one of the two dates. */
+  moveBlocks(
+    blockIds: readonly string[],
+    sourceDate: CalendarDate,
+    targetDate: CalendarDate,
+  ): Promise<DayChangeResult>;
   deleteBlock(block: BlockReference): Promise<DayChangeResult>;
   setBlockDone(block: BlockReference, done: boolean): Promise<DayChangeResult>;
   setItemChecked(block: BlockReference, itemId: string, checked: boolean): Promise<DayChangeResult>;
 }
 
-export function createPlannerStore({ repository, services: { clock } }: AppRuntime): PlannerStore {
-  const days = repository.getCollection(blockDayCollection);
+export function createPlannerStore(runtime: AppRuntime): PlannerStore {
+  const { clock } = runtime.services;
+  const days = runtime.repository.getCollection(blockDayCollection);
+  const { relinkSession } = runtime.getStore(createFocusStore);
+  const readBlocks: PlannerStore['readBlocks'] = async (date) => (await days.read(date))?.blocks ?? [];
 
   const updateBlocks: PlannerStore['updateBlocks'] = async (date, getNextBlocks) => {
     let result: DayChangeResult = 'unreadable';
@@ -56,8 +66,14 @@ export function createPlannerStore({ repository, services: { clock } }: AppRunti
   const deleteBlock: PlannerStore['deleteBlock'] = ({ date, id }) =>
     updateBlocks(date, (blocks) => blocks.filter((block) => block.id !== id));
 
+  /** Runs after the blocks have been added to `targetDate`. */
+  const completeMove: PlannerStore['moveBlocks'] = async (blockIds, sourceDate, targetDate) => {
+    await relinkSession(blockIds, targetDate);
+    return updateBlocks(sourceDate, (blocks) => blocks.filter(({ id }) => !blockIds.includes(id)));
+  };
+
   return {
-    readBlocks: async (date) => (await days.read(date))?.blocks ?? [],
+    readBlocks,
     updateBlocks,
     saveBlock,
     async saveEdit({ block, nextDayBlock }, storedBlock) {
@@ -66,8 +82,16 @@ export function createPlannerStore({ repository, services: { clock } }: AppRunti
       const result = await saveBlock(block);
       if (result !== 'changed' && nextDayBlock) await deleteBlock(nextDayBlock);
       if (result === 'changed' && storedBlock && storedBlock.date !== block.date)
-        await deleteBlock(storedBlock);
+        await completeMove([block.id], storedBlock.date, block.date);
       return result;
+    },
+    async moveBlocks(blockIds, sourceDate, targetDate) {
+      const movedBlocks = (await readBlocks(sourceDate))
+        .filter(({ id }) => blockIds.includes(id))
+        .map((block) => ({ ...block, date: targetDate }));
+      const result = await updateBlocks(targetDate, (blocks) => mergeBlocks(movedBlocks, blocks));
+      const movedIds = movedBlocks.map(({ id }) => id);
+      return result === 'changed' ? completeMove(movedIds, sourceDate, targetDate) : result;
     },
     deleteBlock,
     setBlockDone: (reference, done) =>
