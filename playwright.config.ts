@@ -29,7 +29,8 @@ export default defineConfig({
   },
   webServer: { command: `sirv dist/preview --host 127.0.0.1 --port ${port} --quiet`, port },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'e2e', testDir: 'e2e', testMatch: ['*.spec.ts', '*.scenes.ts'] },
+    { name: 'screenTimes', testDir: 'e2e', testMatch: 'screenTimes.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts' },
   ],
 });

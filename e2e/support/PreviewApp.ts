@@ -15,14 +15,14 @@ export class PreviewApp {
 
   constructor(readonly page: Page) {}
 
-  async launch({ hasSampleData = false, onboarded = true, time = START_TIME } = {}) {
+  async launch({ hasSampleData = false, onboarded = true, time = START_TIME, path = '/' } = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await this.page.addInitScript((time) => {
       const key = 'preview.clockOffsetMs';
       sessionStorage.setItem(key, sessionStorage.getItem(key) ?? String(Date.parse(time) - Date.now()));
     }, time);
-    await this.page.goto('/');
+    await this.page.goto(path);
     await this.waitForLaunch();
     if (hasSampleData) await this.page.evaluate(() => preview.loadSampleData());
     await this.updateSettings({ onboarded });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { mkdirSync } from 'node:fs';
 import sharp from 'sharp';
 import { auditScreen } from './auditScreen';
+import { findUntranslatedTexts } from './findUntranslatedTexts';
 import { expect, test } from './fixtures';
 import type { PreviewApp } from './PreviewApp';
 
@@ -9,6 +10,7 @@ const LARGE = { width: 430, height: 932 };
 const SMALL = { width: 360, height: 640 };
 const SHEET_SIZE = { width: 1630, height: 1310 };
 const SETTLE_DELAY_MS = 350;
+const AUDIT_TIMEOUT_MS = 5000;
 
 const VARIANTS = [
   { language: 'en', theme: 'light', viewport: LARGE, textScale: 1, left: 10, top: 10 },
@@ -35,7 +37,7 @@ async function scaleText(page: Page, textScale: number) {
   }, textScale);
 }
 
-async function captureVariants(app: PreviewApp) {
+async function captureVariants(app: PreviewApp, name: string) {
   const layers = [];
   for (const { language, theme, viewport, textScale, left, top } of VARIANTS) {
     await app.page.setViewportSize(viewport);
@@ -44,24 +46,26 @@ async function captureVariants(app: PreviewApp) {
     await app.page.waitForTimeout(SETTLE_DELAY_MS);
     layers.push({ input: await app.page.screenshot(), left, top });
   }
-  return layers;
+  mkdirSync('screenshots', { recursive: true });
+  await sharp({ create: { ...SHEET_SIZE, channels: 3, background: '#CBD5E1' } })
+    .composite(layers)
+    .toFile(`screenshots/${name}.png`);
 }
 
 /**
- * Each scene brings the English app into one state. It is then audited, and captured in both languages, both
- * themes, two sizes and with text at 130%, as one picture in screenshots/.
+ * Each scene brings the English app into one state. The `screenshots` project captures it in both languages, both
+ * themes, two sizes and with text at 130%, as one picture. The `e2e` project checks its Hindi.
+ * Both audit its touch targets.
  */
 export function defineScenes(scenes: Record<string, (app: PreviewApp) => Promise<void>>) {
   for (const [name, setUpScene] of Object.entries(scenes)) {
-    test(name, async ({ app }) => {
+    test(name, async ({ app, page }, { project }) => {
       await setUpScene(app);
-      await app.page.waitForTimeout(SETTLE_DELAY_MS);
-      const violations = await auditScreen(app.page);
-      mkdirSync('screenshots', { recursive: true });
-      await sharp({ create: { ...SHEET_SIZE, channels: 3, background: '#CBD5E1' } })
-        .composite(await captureVariants(app))
-        .toFile(`screenshots/${name}.png`);
-      expect(violations).toEqual([]);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await expect.poll(() => auditScreen(page), { timeout: AUDIT_TIMEOUT_MS }).toEqual([]);
+      if (project.name === 'screenshots') return captureVariants(app, name);
+      await app.updateSettings({ language: 'hi' });
+      await expect.poll(() => findUntranslatedTexts(page), { timeout: AUDIT_TIMEOUT_MS }).toEqual([]);
     });
   }
 }

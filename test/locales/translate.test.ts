@@ -1,12 +1,7 @@
 import { en } from '@/locales/en';
 import { hi } from '@/locales/hi';
 import { createTranslate, selectLanguage } from '@/locales/translate';
-
-function flattenTexts(tree: object, prefix = ''): [string, string][] {
-  return Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenTexts(value, `${prefix}${key}.`),
-  );
-}
+import { flattenTexts } from '../support/flattenTexts';
 
 const getPlaceholders = (text: string) => [...new Set(text.match(/%\{\w+\}/g))].sort();
 const englishTexts = new Map(flattenTexts(en));
