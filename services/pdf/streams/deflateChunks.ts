@@ -15,6 +15,8 @@ export function* deflateChunks(
   for (const chunk of chunks) {
     for (let offset = 0; offset < chunk.length; offset += STEP_LENGTH) {
       zlib.push(chunk.subarray(offset, offset + STEP_LENGTH));
+      // fflate would otherwise collect its first 96 KB and compress them in one step.
+      zlib.flush();
       yield concatenateChunks(outputs.splice(0));
     }
   }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { deflateSync } from 'node:zlib';
+import { deflateSync, inflateSync } from 'node:zlib';
 import { PDFContext } from 'pdf-lib/cjs';
 import { decodeStream } from '@/services/pdf/streams/decodeStream';
+import { deflateChunks } from '@/services/pdf/streams/deflateChunks';
 import { toBytes, toText } from '@/test/support/pdf/buildPdf';
 
 const context = PDFContext.create();
@@ -12,6 +13,21 @@ function createFlateStream(bytes: number[] | Uint8Array, parameters?: Record<str
     DecodeParms: parameters,
   });
 }
+
+describe('deflateChunks', () => {
+  it('writes data that zlib inflates, for any chunk lengths', () => {
+    const chunkArbitrary = fc
+      .tuple(fc.uint8Array({ minLength: 1, maxLength: 4000, size: 'max' }), fc.nat(70_000))
+      .map(([pattern, length]) => new Uint8Array(Buffer.alloc(length, pattern)));
+    fc.assert(
+      fc.property(fc.array(chunkArbitrary, { maxLength: 6 }), (chunks) => {
+        const deflated = Buffer.concat([...deflateChunks(chunks, 1)]);
+        expect(inflateSync(deflated).equals(Buffer.concat(chunks))).toBe(true);
+      }),
+      { seed: 1, numRuns: 100 },
+    );
+  });
+});
 
 describe('decodeStream', () => {
   it('inverts deflate for data of any length', () => {
