@@ -1,4 +1,7 @@
 import type {
+  NotificationAction,
+  NotificationCategory,
+  NotificationChannel,
   NotificationPermission,
   NotificationTap,
   Notifier,
@@ -16,6 +19,7 @@ export class FakeNotifier implements Notifier {
   /** What the user answers to the system prompt. */
   promptAnswer: NotificationPermission = 'granted';
   systemSettingsOpenCount = 0;
+  actionTitles: Record<NotificationAction, string> | undefined;
   private permission: NotificationPermission = 'granted';
   private now = new Date(0);
   private unreportedTap: NotificationTap | undefined;
@@ -25,19 +29,25 @@ export class FakeNotifier implements Notifier {
 
   async setChannelNames(): Promise<void> {}
 
+  async setActionTitles(titles: Record<NotificationAction, string>): Promise<void> {
+    this.actionTitles = titles;
+  }
+
   async scheduleNotification(
     id: string,
     fireAt: Date,
     title: string,
     body: string,
     route: string,
+    _channel?: NotificationChannel,
+    category?: NotificationCategory,
   ): Promise<void> {
     if (fireAt <= this.now) return;
     const limit = Math.max(PLATFORM_PENDING_LIMIT, this.maxPendingCount);
     if (!this.pendingNotifications.has(id) && this.pendingNotifications.size >= limit) {
       throw new Error(`id=${id} exceeds the limit of ${limit} pending notifications`);
     }
-    this.pendingNotifications.set(id, { id, fireAt, title, body, route });
+    this.pendingNotifications.set(id, { id, fireAt, title, body, route, category });
   }
 
   async cancelNotification(id: string): Promise<void> {
@@ -92,9 +102,18 @@ export class FakeNotifier implements Notifier {
     }
   }
 
-  /** While the app is not running, the tap waits for the next launch, as a cold start. */
   tapNotification({ id, route }: NotificationTap): void {
-    if (this.tapListeners.size === 0) this.unreportedTap = { id, route };
-    for (const listener of this.tapListeners) listener({ id, route });
+    this.reportTap({ id, route });
+  }
+
+  tapAction({ id, route, category }: ScheduledNotification, action: NotificationAction): void {
+    if (!category || !this.actionTitles) throw new Error(`id=${id} has no button for action=${action}`);
+    this.reportTap({ id, route, action });
+  }
+
+  /** While the app is not running, the tap waits for the next launch, as a cold start. */
+  private reportTap(tap: NotificationTap): void {
+    if (this.tapListeners.size === 0) this.unreportedTap = tap;
+    for (const listener of this.tapListeners) listener(tap);
   }
 }

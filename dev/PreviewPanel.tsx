@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { ScheduledNotification } from '@/services/interfaces/Notifier';
+import { NOTIFICATION_ACTIONS, type ScheduledNotification } from '@/services/interfaces/Notifier';
 import { MS_PER_MINUTE } from '@/utils/calendarDate';
 import type { PreviewControls } from './createPreviewControls';
 
@@ -42,6 +42,12 @@ export function PreviewPanel({ controls }: { controls: PreviewControls }): React
           Notification: {notification.title}
         </button>
       )}
+      {notification?.category &&
+        NOTIFICATION_ACTIONS.map((action) => (
+          <button key={action} onClick={() => notifier.tapAction(notification, action)}>
+            Notification button: {notifier.actionTitles?.[action]}
+          </button>
+        ))}
     </aside>
   );
 }

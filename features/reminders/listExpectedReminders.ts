@@ -1,35 +1,13 @@
 import { getEndTime } from '@/features/focus/focusRules';
 import type { FocusSession } from '@/features/focus/focusSession';
-import type { Task } from '@/features/tasks/task';
-import { getReminderTime } from '@/features/tasks/taskRules';
 import { createMessage } from '@/locales/translate';
+import { listBlockReminders } from './blockReminders';
 import { listGoalReminders } from './goalReminders';
 import type { Reminder } from './reminder';
 import type { ReminderSources } from './reminderSources';
 import { listDigestReminders, listReviewReminders } from './summaryReminders';
 import { formatTargetRoute } from './targetRoute';
-
-function listTaskReminders(task: Task): Reminder[] {
-  const { id, title, dueAt } = task;
-  const fireAtMs = getReminderTime(task)?.getTime();
-  if (fireAtMs === undefined || dueAt === null) return [];
-  const route = formatTargetRoute({ type: 'task', id });
-  return [
-    {
-      id: `${route}/${fireAtMs}`,
-      sourceType: 'task',
-      sourceId: id,
-      fireAtMs,
-      isRepeating: false,
-      route,
-      getContent: () => ({
-        kind: 'reminder',
-        title: createMessage('reminders.messages.text', { text: title }),
-        body: [createMessage('reminders.messages.taskDue', { instant: dueAt })],
-      }),
-    },
-  ];
-}
+import { listTaskReminders } from './taskReminders';
 
 function listFocusReminders(session: FocusSession): Reminder[] {
   // An open app completes the session at its end time, which must not cancel the notification as it arrives.
@@ -57,7 +35,8 @@ function listFocusReminders(session: FocusSession): Reminder[] {
 export function listExpectedReminders(sources: ReminderSources): Reminder[] {
   return [
     ...(sources.focusSession ? listFocusReminders(sources.focusSession) : []),
-    ...sources.openTasks.flatMap(listTaskReminders),
+    ...sources.openTasks.flatMap((task) => listTaskReminders(task, sources)),
+    ...listBlockReminders(sources),
     ...sources.activeGoals.flatMap((goal) => listGoalReminders(goal, sources.dates)),
     ...listDigestReminders(sources),
     ...listReviewReminders(sources),

@@ -5,6 +5,7 @@ import { useFeatureStore } from '@/hooks/useRuntime';
 import type { Language } from '@/locales/translate';
 import type { NotificationPermission } from '@/services/interfaces/Notifier';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { SNOOZE_MIN } from './reminder';
 
 export interface PermissionStore {
   /** Undefined until the system has answered. */
@@ -17,20 +18,24 @@ export interface PermissionStore {
 export function createPermissionStore(runtime: AppRuntime): PermissionStore {
   const { notifier } = runtime.services;
   const store: PermissionStore['store'] = createStore(() => ({ permission: undefined }));
-  let channelLanguage: Language | undefined;
+  let registeredLanguage: Language | undefined;
 
   async function updatePermission(
     getPermission: () => Promise<NotificationPermission>,
   ): Promise<NotificationPermission> {
     // Android shows no prompt before a channel exists, and lists the channels by name in its settings.
     const { language, t } = runtime.getStore(createSettingsStore).getTranslation();
-    if (language !== channelLanguage) {
+    if (language !== registeredLanguage) {
       await notifier.setChannelNames({
         reminders: t('reminders.channels.reminders'),
         summaries: t('reminders.channels.summaries'),
         focus: t('reminders.channels.focus'),
       });
-      channelLanguage = language;
+      await notifier.setActionTitles({
+        done: t('reminders.actions.done'),
+        snooze: t('reminders.actions.snooze', { count: SNOOZE_MIN }),
+      });
+      registeredLanguage = language;
     }
     const permission = await getPermission();
     if (permission !== store.getState().permission) store.setState({ permission });

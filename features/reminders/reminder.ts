@@ -4,6 +4,8 @@ import type { Message } from '@/locales/translate';
 import type { CalendarDate } from '@/utils/calendarDate';
 import { instantSchema } from '@/utils/fieldSchemas';
 
+export const SNOOZE_MIN = 10;
+
 export interface ReminderContent {
   /** Null for a notification that has no Inbox item. */
   kind: InboxItemKind | null;
@@ -14,10 +16,11 @@ export interface ReminderContent {
 export interface Reminder {
   /** Derived from the source and its time, so the same reminder has the same id in every run. */
   id: string;
-  sourceType: 'task' | 'goal' | 'digest' | 'review' | 'focus';
+  sourceType: 'task' | 'block' | 'goal' | 'digest' | 'review' | 'focus';
   sourceId: string | null;
   /** Before quiet hours apply. */
   fireAtMs: number;
+  /** One of a series, which yields its pending slot to one-time reminders. */
   isRepeating: boolean;
   route: string;
   /** Returns the text that is true on `deliveryDate`, which quiet hours can make the next day. */

@@ -29,7 +29,13 @@ const HORIZON_DAY_COUNT = 14;
 /** Covers a reminder that quiet hours still hold, after any change of time zone. */
 export const LOOKBACK_DAY_COUNT = 2;
 
+/** Blocks beyond the horizon are read for this many planned days, so a lone distant block keeps its reminder. */
+const DISTANT_BLOCK_DAY_COUNT = 7;
+
 export interface ReminderSources {
+  now: Date;
+  /** The time of the previous run. */
+  reconciledAt: Date;
   /** The consecutive dates for which repeating reminders are listed. */
   dates: CalendarDate[];
   settings: Settings;
@@ -58,20 +64,35 @@ export async function readReminderSources(
   const { repository } = runtime;
   const settings = runtime.getStore(createSettingsStore).getSettings();
   const dates = listReminderDates(reconciledAt, now);
-  const digestDates = settings.isDigestEnabled ? dates : [];
-  const dayBeforeDates = digestDates.slice(0, 1).map((date) => addCalendarDays(date, -1));
+  const blockDayRecords = repository.getCollection(blockDayCollection);
+  const dayBeforeDates = dates.slice(0, 1).map((date) => addCalendarDays(date, -1));
+  const horizonDate = addCalendarDays(toCalendarDate(now), HORIZON_DAY_COUNT);
+  const distantDates = blockDayRecords
+    .listKeys()
+    .filter((date) => date > horizonDate)
+    .slice(0, DISTANT_BLOCK_DAY_COUNT);
   const reviewDates = dates.filter(
     (date) => settings.isReviewEnabled && getWeekday(date) === settings.reviewWeekday,
   );
   const [openTasks, activeGoals, blockDays, weekSummaries, focusSession] = await Promise.all([
     runtime.getStore(createTaskStore).readOpenTasks(),
     runtime.getStore(createGoalStore).readActiveGoals(),
-    repository.getCollection(blockDayCollection).readMany([...dayBeforeDates, ...digestDates]),
+    blockDayRecords.readMany([...dayBeforeDates, ...dates, ...distantDates]),
     Promise.all(reviewDates.map((date) => readWeekSummary(runtime, date))),
     repository.getCollection(currentFocusCollection).read(CURRENT_FOCUS_KEY),
   ]);
   const blocksByDate = new Map(blockDays.map(({ date, blocks }) => [date, blocks]));
-  return { dates, settings, openTasks, activeGoals, blocksByDate, weekSummaries, focusSession };
+  return {
+    now,
+    reconciledAt,
+    dates,
+    settings,
+    openTasks,
+    activeGoals,
+    blocksByDate,
+    weekSummaries,
+    focusSession,
+  };
 }
 
 /** Calls `listener` whenever a source record is written or removed, until the runtime is disposed. */

@@ -10,6 +10,7 @@ export const TEST_NOTIFICATION_ID = 'test';
 
 const CHANNELS: Record<Reminder['sourceType'], NotificationChannel> = {
   task: 'reminders',
+  block: 'reminders',
   goal: 'reminders',
   digest: 'summaries',
   review: 'summaries',
@@ -34,6 +35,7 @@ export function toNotification(
     body,
     route: reminder.route,
     channel: CHANNELS[reminder.sourceType],
+    category: reminder.sourceType === 'task' ? 'task' : undefined,
   };
 }
 
@@ -44,7 +46,9 @@ function isSameNotification(
   return (
     expected.fireAt.getTime() === pending?.fireAt.getTime() &&
     expected.title === pending.title &&
-    expected.body === pending.body
+    expected.body === pending.body &&
+    expected.route === pending.route &&
+    expected.category === pending.category
   );
 }
 
@@ -67,8 +71,8 @@ export async function syncNotifications(
   await Promise.allSettled(
     notifications
       .filter((notification) => !isSameNotification(notification, pendingById.get(notification.id)))
-      .map(({ id, fireAt, title, body, route, channel }) =>
-        notifier.scheduleNotification(id, fireAt, title, body, route, channel),
+      .map(({ id, fireAt, title, body, route, channel, category }) =>
+        notifier.scheduleNotification(id, fireAt, title, body, route, channel, category),
       ),
   );
 }

@@ -1,6 +1,8 @@
 import { boolean, number, object, string, type InferType } from 'yup';
+import { fileIdsSchema } from '@/features/attachments/attachment';
 import { filterKeysByPrefix } from '@/services/storage/sortedKeys';
 import { instantSchema } from '@/utils/fieldSchemas';
+import { recurrenceSchema } from './recurrence';
 
 export const MAX_TASK_TITLE_LENGTH = 120;
 export const MAX_TASK_NOTE_LENGTH = 2000;
@@ -17,12 +19,20 @@ const taskSchema = object({
   done: boolean().default(false),
   doneAt: instantSchema.nullable().default(null),
   createdAt: instantSchema.required(),
+  fileIds: fileIdsSchema,
+  /** A repeating task stays open under one id; `dueAt` is its current occurrence. */
+  recurrence: recurrenceSchema.nullable().default(null),
+  /** An extra reminder at `remindAt`, about the occurrence that is due at `dueAt`. */
+  snooze: object({ remindAt: instantSchema.required(), dueAt: instantSchema.required() })
+    .nullable()
+    .default(null),
 });
 
 export type Task = InferType<typeof taskSchema>;
 
 /** The fields that the user edits. */
-export type TaskDraft = Pick<Task, 'title'> & Partial<Pick<Task, 'note' | 'dueAt' | 'reminderLeadMin'>>;
+export type TaskDraft = Pick<Task, 'title'> &
+  Partial<Pick<Task, 'note' | 'dueAt' | 'reminderLeadMin' | 'fileIds' | 'recurrence'>>;
 
 /** Keys are `open/<id>` and `done/<doneAt>/<id>`, so done tasks are sorted and counted without being read. */
 export const taskCollection = { name: 'task', schema: taskSchema };

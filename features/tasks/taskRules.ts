@@ -6,6 +6,7 @@ import {
   toInstant,
   type CalendarDate,
 } from '@/utils/calendarDate';
+import { findNextOccurrence, type Occurrence } from './recurrence';
 import type { Task } from './task';
 
 /** The due time of a task that has a day but no particular time. */
@@ -35,11 +36,37 @@ export function isTaskOverdue({ done, dueAt }: Task, now: Date): boolean {
   return !done && dueAt !== null && Date.parse(dueAt) + MS_PER_MINUTE <= now.getTime();
 }
 
-/** Returns the tasks whose `dueAt` falls on the local `date`. */
+/** Returns the occurrence that a repeating task moves to when it is done at `doneAt`; undefined for other tasks. */
+export function getNextOccurrence(
+  { dueAt, recurrence }: Pick<Task, 'dueAt' | 'recurrence'>,
+  doneAt?: string,
+): Occurrence | undefined {
+  return dueAt === null || recurrence === null
+    ? undefined
+    : findNextOccurrence({ dueAt, recurrence }, doneAt);
+}
+
+/** Returns the first reminder time after `now` of any occurrence, before quiet hours apply, or null. */
+export function getNextReminderTime(
+  task: Pick<Task, 'dueAt' | 'reminderLeadMin' | 'done' | 'recurrence'>,
+  now: Date,
+): Date | null {
+  const reminderTime = getReminderTime(task);
+  if (reminderTime === null || reminderTime > now) return reminderTime;
+  const earliestDueAt = new Date(now.getTime() + (task.reminderLeadMin ?? 0) * MS_PER_MINUTE);
+  const next = getNextOccurrence(task, earliestDueAt.toISOString());
+  return next ? getReminderTime({ ...task, ...next }) : null;
+}
+
+/** Returns the tasks that are due on the local `date`, or that repeat on it. */
 export function filterTasksDueOn(tasks: readonly Task[], date: CalendarDate): Task[] {
   const startAt = toInstant(date).toISOString();
   const endAt = toInstant(addCalendarDays(date, 1)).toISOString();
-  return tasks.filter(({ dueAt }) => dueAt !== null && dueAt >= startAt && dueAt < endAt);
+  const previousDayEndAt = toInstant(date, -1).toISOString();
+  return tasks.filter((task) => {
+    if (task.dueAt === null || task.dueAt >= endAt) return false;
+    return task.dueAt >= startAt || getNextOccurrence(task, previousDayEndAt)?.recurrence.date === date;
+  });
 }
 
 /** Sorts by due time, then by creation time. */

@@ -1,27 +1,37 @@
 import { showUndoToast } from '@/components/showUndoToast';
-import { useFeatureStore } from '@/hooks/useRuntime';
+import { useFeatureStore, useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getMinuteOfDay, toInstant, type CalendarDate } from '@/utils/calendarDate';
+import { showCompletionToast } from './showCompletionToast';
 import type { Task } from './task';
-import { END_OF_DAY_MIN } from './taskRules';
+import { END_OF_DAY_MIN, getNextOccurrence } from './taskRules';
 import { createTaskStore } from './taskStore';
 
 interface TaskActions {
   toggleDone(): void;
   deleteTask(): void;
-  /** Keeps the time of day. */
+  /** Moves a repeating task to its next occurrence without completing it. */
+  skipOccurrence(): void;
+  /** Keeps the time of day. Of a repeating task, only the current occurrence moves. */
   moveTask(date: CalendarDate): void;
 }
 
 /** Each action confirms itself with a toast that offers Undo. */
 export function useTaskActions(task: Task): TaskActions {
   const store = useFeatureStore(createTaskStore);
-  const { t } = useTranslation();
+  const { clock } = useServices();
+  const translation = useTranslation();
+  const { t } = translation;
   const restoreTask = (): Promise<boolean> => store.saveTask(task);
   return {
     toggleDone() {
-      void store.setTaskDone(task.id, !task.done);
-      showUndoToast(t, task.done ? 'tasks.toasts.reopened' : 'tasks.toasts.completed', restoreTask);
+      if (!task.done) return showCompletionToast(translation, store.completeTask(task), clock.getNow());
+      void store.setTaskDone(task.id, false);
+      showUndoToast(t, 'tasks.toasts.reopened', restoreTask);
+    },
+    skipOccurrence() {
+      void store.updateTask(task.id, { ...getNextOccurrence(task, clock.getNow().toISOString()) });
+      showUndoToast(t, 'tasks.toasts.skipped', restoreTask);
     },
     deleteTask() {
       void store.deleteTask(task.id);

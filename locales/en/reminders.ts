@@ -3,6 +3,7 @@ export const reminders = {
   messages: {
     text: '%{text}',
     taskDue: 'Due: %{date}, %{time}',
+    blockStart: 'Starts: %{date}, %{time}',
     goalDue: 'Due: %{date}',
     habit: 'Time to check in.',
     habitMissed: 'No check-in yesterday. Add it now, or start again today.',
@@ -24,8 +25,14 @@ export const reminders = {
     focusEndTitle: 'Focus session finished',
     focusEnd: '%{count} minutes done. Time for a break.',
   },
+  actions: {
+    done: 'Done',
+    snooze: 'Snooze %{count} min',
+    snoozed: 'Snoozed. Next reminder: %{time}',
+    outdated: 'This task is already done or has been moved.',
+  },
   channels: {
-    reminders: 'Tasks and goals',
+    reminders: 'Tasks, blocks and goals',
     summaries: 'Digest and review',
     focus: 'Focus sessions',
   },

@@ -23,9 +23,14 @@ export const tasks = {
     deleted: 'Task deleted',
     saved: 'Saved under %{filter}',
     moved: 'Task moved',
+    completedWithNext: 'Done. Next: %{time}',
+    skipped: 'Skipped this time',
   },
   empty: {
-    today: { title: 'Your day is clear', message: 'Type a task above, or tap + to give it a time and a reminder.' },
+    today: {
+      title: 'Your day is clear',
+      message: 'Type a task above, or tap + to give it a time and a reminder.',
+    },
     upcoming: {
       title: 'Nothing coming up',
       message: 'Type a task above, or tap + to give it a date.',
@@ -41,15 +46,27 @@ export const tasks = {
     dueTime: 'Due time',
     reminder: 'Reminder',
   },
+  repeat: {
+    label: 'Repeat',
+    choices: { never: 'Never', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly' },
+    everyDay: 'Every day',
+    everyMonth: 'Every month',
+    dates: 'Due: %{dates} and so on',
+    shortMonth: 'In a shorter month it falls on the last day.',
+    skip: 'Skip this time',
+    delete: 'Delete and stop repeating',
+  },
   leads: { none: 'No reminder', atDueTime: 'At due time', before: '%{duration} before' },
   reminder: {
     scheduled: 'Reminder: %{time}',
     passed: 'This reminder time has already passed, so no reminder will be sent.',
     moved: 'That falls in your quiet hours, so the reminder will arrive later: %{time}',
+    occurrenceDone: 'Saving finishes it for this time. The next time has its own reminder.',
     taskDone: 'This task is done, so it has no reminder.',
   },
   errors: {
     titleRequired: 'Give it a title.',
+    weekdayRequired: 'Choose at least one day.',
     tooLong: 'Use at most %{maxLength} characters.',
   },
   gone: {

@@ -4,6 +4,7 @@ export const reminders: typeof english = {
   messages: {
     text: '%{text}',
     taskDue: 'समय-सीमा: %{date}, %{time}',
+    blockStart: 'शुरू होने का समय: %{date}, %{time}',
     goalDue: 'आख़िरी तारीख़: %{date}',
     habit: 'चेक-इन करने का समय हो गया।',
     habitMissed: 'कल चेक-इन नहीं हुआ। उसे अभी जोड़ें, या आज से फिर शुरू करें।',
@@ -25,8 +26,14 @@ export const reminders: typeof english = {
     focusEndTitle: 'फ़ोकस सेशन पूरा हुआ',
     focusEnd: '%{count} मिनट पूरे हुए। अब थोड़ा आराम करें।',
   },
+  actions: {
+    done: 'हो गया',
+    snooze: '%{count} मिनट बाद',
+    snoozed: 'ठीक है। अगला रिमाइंडर: %{time}',
+    outdated: 'यह काम पूरा हो चुका है या आगे बढ़ाया जा चुका है।',
+  },
   channels: {
-    reminders: 'काम और लक्ष्य',
+    reminders: 'काम, ब्लॉक और लक्ष्य',
     summaries: 'सारांश और समीक्षा',
     focus: 'फ़ोकस सेशन',
   },

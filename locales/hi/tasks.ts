@@ -25,6 +25,8 @@ export const tasks: typeof english = {
     deleted: 'काम मिटा दिया गया',
     saved: '“%{filter}” सूची में सेव हुआ',
     moved: 'काम की तारीख़ बदल दी गई',
+    completedWithNext: 'पूरा हुआ। अगली बार: %{time}',
+    skipped: 'इस बार छोड़ दिया गया',
   },
   empty: {
     today: { title: 'आज कुछ बाकी नहीं', message: 'ऊपर काम लिखें, या समय और रिमाइंडर के लिए + दबाएँ।' },
@@ -43,15 +45,27 @@ export const tasks: typeof english = {
     dueTime: 'समय',
     reminder: 'रिमाइंडर',
   },
+  repeat: {
+    label: 'दोहराएँ',
+    choices: { never: 'कभी नहीं', daily: 'रोज़', weekly: 'हर हफ़्ते', monthly: 'हर महीने' },
+    everyDay: 'रोज़',
+    everyMonth: 'हर महीने',
+    dates: 'तारीख़ें: %{dates} और आगे भी',
+    shortMonth: 'छोटे महीने में यह आख़िरी दिन आएगा।',
+    skip: 'इस बार छोड़ें',
+    delete: 'मिटाएँ और दोहराना बंद करें',
+  },
   leads: { none: 'रिमाइंडर नहीं', atDueTime: 'ठीक समय पर', before: '%{duration} पहले' },
   reminder: {
     scheduled: 'रिमाइंडर: %{time}',
     passed: 'रिमाइंडर का समय निकल चुका है, इसलिए रिमाइंडर नहीं आएगा।',
     moved: 'यह शांत समय में पड़ता है, इसलिए रिमाइंडर बाद में आएगा: %{time}',
+    occurrenceDone: 'सेव करने पर इस बार का काम पूरा होगा। अगली बार फिर रिमाइंडर आएगा।',
     taskDone: 'यह काम पूरा हो चुका है, इसलिए रिमाइंडर नहीं आएगा।',
   },
   errors: {
     titleRequired: 'शीर्षक लिखें।',
+    weekdayRequired: 'कम से कम एक दिन चुनें।',
     tooLong: 'ज़्यादा से ज़्यादा %{maxLength} अक्षर लिखें।',
   },
   gone: {

@@ -5,17 +5,25 @@ export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
 export const NOTIFICATION_CHANNELS = ['reminders', 'summaries', 'focus'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
+/** The buttons of a notification in the `task` category. Each one opens the app, where its work is done. */
+export const NOTIFICATION_ACTIONS = ['done', 'snooze'] as const;
+export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
+export type NotificationCategory = 'task';
+
 export interface ScheduledNotification {
   id: string;
   fireAt: Date;
   title: string;
   body: string;
   route: string;
+  category?: NotificationCategory;
 }
 
 export interface NotificationTap {
   id: string;
   route: string;
+  /** Undefined for a tap on the notification itself. */
+  action?: NotificationAction;
 }
 
 /** Local notifications. No JavaScript runs when one is delivered to a closed app. */
@@ -24,6 +32,8 @@ export interface Notifier {
   readonly maxPendingCount: number;
   /** Creates or renames the channels. Call it before scheduling and before `requestPermission`. */
   setChannelNames(names: Record<NotificationChannel, string>): Promise<void>;
+  /** Sets the button titles, also of the notifications that are pending. Call it before scheduling. */
+  setActionTitles(titles: Record<NotificationAction, string>): Promise<void>;
   /** Replaces a pending notification with the same `id`. Does nothing when `fireAt` has passed. */
   scheduleNotification(
     id: string,
@@ -32,6 +42,7 @@ export interface Notifier {
     body: string,
     route: string,
     channel: NotificationChannel,
+    category?: NotificationCategory,
   ): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   getScheduledNotifications(): Promise<ScheduledNotification[]>;

@@ -8,13 +8,18 @@ import { Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import { palette, spacing } from '@/constants/theme';
 import { formatReminderText } from '@/features/reminders/formatReminderText';
-import { parseTargetRoute } from '@/features/reminders/targetRoute';
+import { parseTargetRoute, type Target } from '@/features/reminders/targetRoute';
 import { useOpenTarget } from '@/features/reminders/useOpenTarget';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getMinuteOfDay, type CalendarDate } from '@/utils/calendarDate';
 import type { InboxItem, InboxItemKind } from '../inboxItem';
 
-const KIND_ICONS: Record<InboxItemKind, { icon: IconName; accent: string }> = {
+interface ItemIcon {
+  icon: IconName;
+  accent: string;
+}
+
+const KIND_ICONS: Record<InboxItemKind, ItemIcon> = {
   reminder: { icon: 'bell-ring-outline', accent: palette.indigo },
   streak: { icon: 'fire', accent: palette.orange },
   milestone: { icon: 'trophy-outline', accent: palette.pink },
@@ -22,7 +27,16 @@ const KIND_ICONS: Record<InboxItemKind, { icon: IconName; accent: string }> = {
   review: { icon: 'chart-box-outline', accent: palette.teal },
 };
 
-const GOAL_REMINDER_ICON = { icon: 'flag-outline', accent: palette.green } as const;
+/** A reminder with any other target has the icon of its kind. */
+const REMINDER_ICONS: Partial<Record<Target['type'], ItemIcon>> = {
+  goal: { icon: 'flag-outline', accent: palette.green },
+  day: { icon: 'calendar-clock', accent: palette.violet },
+};
+
+function getItemIcon({ kind, targetRoute }: InboxItem): ItemIcon {
+  const target = kind === 'reminder' ? parseTargetRoute(targetRoute) : undefined;
+  return (target && REMINDER_ICONS[target.type]) ?? KIND_ICONS[kind];
+}
 
 interface InboxCardProps {
   item: InboxItem;
@@ -35,7 +49,6 @@ export function InboxCard({ item, isNew, today }: InboxCardProps): ReactNode {
   const openTarget = useOpenTarget();
   const { title, body } = formatReminderText(item, translation, today);
   const time = translation.formatTime(getMinuteOfDay(new Date(item.createdAt)));
-  const isGoalReminder = item.kind === 'reminder' && parseTargetRoute(item.targetRoute)?.type === 'goal';
   const newLabel = translation.t('reminders.inbox.new');
   return (
     <TouchableCard
@@ -43,10 +56,7 @@ export function InboxCard({ item, isNew, today }: InboxCardProps): ReactNode {
       onPress={() => openTarget(item.targetRoute)}
       style={styles.card}
     >
-      <IconSquare
-        {...(isGoalReminder ? GOAL_REMINDER_ICON : KIND_ICONS[item.kind])}
-        variant={isNew ? 'solid' : 'tinted'}
-      />
+      <IconSquare {...getItemIcon(item)} variant={isNew ? 'solid' : 'tinted'} />
       <View style={styles.texts}>
         <Text weight={isNew ? 'bold' : 'semibold'} numberOfLines={2}>
           {title}

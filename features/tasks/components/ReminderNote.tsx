@@ -7,7 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { formatInstant } from '../formatTaskTime';
 import type { TaskFormValues } from '../taskForm';
-import { getReminderTime } from '../taskRules';
+import { getNextReminderTime } from '../taskRules';
 
 /** Says when the reminder will arrive, or why it will not. */
 export function ReminderNote({ task }: { task: TaskFormValues }): ReactNode {
@@ -15,11 +15,13 @@ export function ReminderNote({ task }: { task: TaskFormValues }): ReactNode {
   const { t } = translation;
   const settings = useSettings();
   const now = useNow('minute');
-  const fireAt = getReminderTime(task);
-  if (task.reminderLeadMin === null) return null;
-  if (task.done) return <Notice tone="neutral" message={t('tasks.reminder.taskDone')} />;
-  if (fireAt === null) return null;
-  if (fireAt <= now) return <Notice tone="warning" message={t('tasks.reminder.passed')} />;
+  if (task.reminderLeadMin === null || task.recurrence?.weekdays.length === 0) return null;
+  if (task.done) {
+    const message = t(task.recurrence ? 'tasks.reminder.occurrenceDone' : 'tasks.reminder.taskDone');
+    return <Notice tone="neutral" message={message} />;
+  }
+  const fireAt = getNextReminderTime(task, now);
+  if (fireAt === null) return <Notice tone="warning" message={t('tasks.reminder.passed')} />;
   const deliveryTime = getDeliveryTime(fireAt, settings);
   const time = formatInstant(translation, deliveryTime, toCalendarDate(now));
   return deliveryTime > fireAt ? (

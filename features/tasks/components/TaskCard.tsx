@@ -31,7 +31,7 @@ interface TaskCardProps {
 export function TaskCard({ task, impliedDate }: TaskCardProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { toggleDone, deleteTask, moveTask } = useTaskActions(task);
+  const { toggleDone, deleteTask, moveTask, skipOccurrence } = useTaskActions(task);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -52,7 +52,7 @@ export function TaskCard({ task, impliedDate }: TaskCardProps): ReactNode {
     onPress: toggleDoneWithHaptic,
   };
   const deleteAction: SheetAction = {
-    label: t('common.delete'),
+    label: t(task.recurrence ? 'tasks.repeat.delete' : 'common.delete'),
     icon: 'trash-can-outline',
     isDestructive: true,
     onPress: deleteTask,
@@ -64,6 +64,9 @@ export function TaskCard({ task, impliedDate }: TaskCardProps): ReactNode {
   const moveActions = moveOptions
     .filter(({ date }) => !task.done && date !== getDueDate(task))
     .map(({ date, ...action }) => ({ ...action, onPress: () => moveTask(date) }));
+  const skipActions: SheetAction[] = task.recurrence
+    ? [{ label: t('tasks.repeat.skip'), icon: 'skip-next-outline', onPress: skipOccurrence }]
+    : [];
 
   return (
     <>
@@ -75,7 +78,7 @@ export function TaskCard({ task, impliedDate }: TaskCardProps): ReactNode {
           <SwipeHint icon={toggleAction.icon} label={toggleAction.label} side="left" />
         )}
         renderRightActions={() => (
-          <SwipeHint icon={deleteAction.icon} label={deleteAction.label} side="right" />
+          <SwipeHint icon={deleteAction.icon} label={t('common.delete')} side="right" />
         )}
         onSwipeableWillOpen={runSwipeAction}
       >
@@ -96,7 +99,7 @@ export function TaskCard({ task, impliedDate }: TaskCardProps): ReactNode {
       {isMenuOpen && (
         <ActionSheet
           title={task.title}
-          actions={[toggleAction, ...moveActions, deleteAction]}
+          actions={[toggleAction, ...moveActions, ...skipActions, deleteAction]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -3,17 +3,21 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { CheckButton } from '@/components/CheckButton';
 import { Icon } from '@/components/Icon';
+import { IconCaption } from '@/components/IconCaption';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
+import { AttachmentSummary } from '@/features/attachments/components/AttachmentSummary';
+import { useAttachmentSummary } from '@/features/attachments/useAttachments';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { toCalendarDate, type CalendarDate } from '@/utils/calendarDate';
+import { formatRecurrence } from '../formatRecurrence';
 import { formatTaskTime } from '../formatTaskTime';
 import type { Task } from '../task';
-import { getReminderTime, isTaskOverdue } from '../taskRules';
+import { getNextReminderTime, isTaskOverdue } from '../taskRules';
 import { useTaskActions } from '../useTaskActions';
 
 interface TaskRowProps {
@@ -34,7 +38,10 @@ export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode
   const today = toCalendarDate(now);
   const timeText = formatTaskTime(translation, task, today, impliedDate ?? today);
   const isOverdue = isTaskOverdue(task, now);
-  const reminderTime = getReminderTime(task);
+  const isSnoozed = task.snooze !== null && task.snooze.remindAt > now.toISOString();
+  const recurrenceText = task.recurrence && formatRecurrence(translation, task.recurrence);
+  const attachmentText = useAttachmentSummary(task.fileIds);
+  const details = [timeText, isOverdue && t('tasks.overdue'), recurrenceText, attachmentText].filter(Boolean);
   return (
     <Row gap="xs" style={styles.row}>
       <CheckButton
@@ -43,7 +50,7 @@ export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode
         onChange={toggleDone}
       />
       <Touchable
-        label={[task.title, timeText, isOverdue && t('tasks.overdue')].filter(Boolean).join(', ')}
+        label={[task.title, ...details].join(', ')}
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         style={styles.main}
       >
@@ -60,15 +67,19 @@ export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode
             {task.note}
           </Text>
         )}
-        {timeText !== undefined && (
+        {details.length > 0 && (
           <Row gap="xs" style={styles.details}>
-            <Text size="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
-              {timeText}
-            </Text>
-            {reminderTime !== null && reminderTime > now && (
-              <Icon name="bell-outline" size={14} color="primary" />
+            {timeText !== undefined && (
+              <Text size="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
+                {timeText}
+              </Text>
+            )}
+            {(isSnoozed || getNextReminderTime(task, now) !== null) && (
+              <Icon name={isSnoozed ? 'bell-sleep-outline' : 'bell-outline'} size={14} color="primary" />
             )}
             {isOverdue && <Badge tone="danger" label={t('tasks.overdue')} />}
+            {recurrenceText !== null && <IconCaption icon="repeat" text={recurrenceText} />}
+            <AttachmentSummary fileIds={task.fileIds} />
           </Row>
         )}
       </Touchable>

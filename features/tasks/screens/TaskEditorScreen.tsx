@@ -10,6 +10,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
 import type { ScreenProps } from '@/constants/routes';
+import { AttachmentField } from '@/features/attachments/components/AttachmentField';
+import { useAttachedEntries } from '@/features/attachments/useAttachments';
 import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
 import { useSettings } from '@/features/settings/settingsStore';
 import { useForm } from '@/hooks/useForm';
@@ -17,10 +19,17 @@ import { useToday } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DueFields } from '../components/DueFields';
+import { RecurrenceFields } from '../components/RecurrenceFields';
 import { ReminderNote } from '../components/ReminderNote';
 import { formatReminderLead } from '../formatReminderLead';
 import { REMINDER_LEADS_MIN, type Task } from '../task';
-import { taskFormSchema, type TaskFormValues } from '../taskForm';
+import {
+  alignSchedule,
+  changeDueAt,
+  getFileReminderValues,
+  getFormValues,
+  taskFormSchema,
+} from '../taskForm';
 import { getTaskFilter } from '../taskRules';
 import { createTaskStore } from '../taskStore';
 import { useTask } from '../useTasks';
@@ -29,36 +38,43 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactNod
   const taskId = route.params?.taskId;
   const { record: task, ...recordState } = useTask(taskId);
   if (taskId !== undefined && !task) return <MissingRecordScreen section="tasks" {...recordState} />;
-  return <TaskEditor key={taskId} task={task} />;
+  return <TaskEditor key={taskId} task={task} fileIds={route.params?.fileIds ?? []} />;
 }
 
-function TaskEditor({ task }: { task: Task | undefined }): ReactNode {
+interface TaskEditorProps {
+  task: Task | undefined;
+  /** The Library files that a new task starts with. */
+  fileIds: string[];
+}
+
+function TaskEditor({ task, fileIds }: TaskEditorProps): ReactNode {
   const translation = useTranslation();
   const { t } = translation;
   const store = useFeatureStore(createTaskStore);
   const today = useToday();
   const { defaultLeadMin } = useSettings();
-  const initialValues: TaskFormValues = {
-    title: task?.title ?? '',
-    note: task?.note ?? '',
-    dueAt: task?.dueAt ?? null,
-    // An undated task has no lead, so the default is ready for when it gets a date.
-    reminderLeadMin: task?.dueAt ? task.reminderLeadMin : defaultLeadMin,
-    done: task?.done ?? false,
-  };
+  const files = useAttachedEntries(fileIds);
+  const initialValues =
+    !task && files.length > 0
+      ? getFileReminderValues(files, defaultLeadMin, today)
+      : getFormValues(task, defaultLeadMin);
   const { values, errors, isDirty, setValues, validate } = useForm(taskFormSchema, initialValues);
 
   async function saveTask(): Promise<boolean> {
     const result = validate();
     if (!result) return false;
     const { done, ...fields } = result;
-    const draft = { ...fields, reminderLeadMin: fields.dueAt === null ? null : fields.reminderLeadMin };
+    const draft = {
+      ...fields,
+      ...alignSchedule(fields),
+      reminderLeadMin: fields.dueAt === null ? null : fields.reminderLeadMin,
+    };
     if (task) {
       await store.updateTask(task.id, draft);
       await store.setTaskDone(task.id, done);
     } else {
       // Shown first, so that the message about a failed write replaces it.
-      const filter = t(`tasks.filters.${getTaskFilter(result, today)}`);
+      const filter = t(`tasks.filters.${getTaskFilter({ ...draft, done }, today)}`);
       showToast({ tone: 'success', message: t('tasks.toasts.saved', { filter }) });
       await store.addTask(draft);
     }
@@ -81,7 +97,7 @@ function TaskEditor({ task }: { task: Task | undefined }): ReactNode {
         <TextField
           label={t('tasks.fields.title')}
           placeholder={t('tasks.fields.titlePlaceholder')}
-          autoFocus={!task}
+          autoFocus={initialValues.title === ''}
           value={values.title}
           error={errors.title}
           onChangeText={(title) => setValues({ title })}
@@ -95,8 +111,17 @@ function TaskEditor({ task }: { task: Task | undefined }): ReactNode {
           onChangeText={(note) => setValues({ note })}
         />
       </Card>
+      <AttachmentField fileIds={values.fileIds} onChange={(ids) => setValues({ fileIds: ids })} />
       <Card>
-        <DueFields dueAt={values.dueAt} onChange={(dueAt) => setValues({ dueAt })} />
+        <DueFields dueAt={values.dueAt} onChange={(dueAt) => setValues(changeDueAt(values, dueAt))} />
+        {values.dueAt !== null && !task?.done && (
+          <RecurrenceFields
+            dueAt={values.dueAt}
+            recurrence={values.recurrence}
+            error={errors.recurrence}
+            onChange={(recurrence) => setValues({ recurrence })}
+          />
+        )}
         {values.dueAt !== null && (
           <Field label={t('tasks.fields.reminder')}>
             <ChoiceChips
@@ -107,7 +132,7 @@ function TaskEditor({ task }: { task: Task | undefined }): ReactNode {
               value={values.reminderLeadMin}
               onChange={(reminderLeadMin) => setValues({ reminderLeadMin })}
             />
-            <ReminderNote task={values} />
+            <ReminderNote task={{ ...values, ...alignSchedule(values) }} />
             {values.reminderLeadMin !== null && <PermissionNotice />}
           </Field>
         )}

@@ -15,6 +15,9 @@ export function createTask(fields: Partial<Task> = {}): Task {
     done: false,
     doneAt: null,
     createdAt: '2027-01-01T00:00:00.000Z',
+    fileIds: [],
+    recurrence: null,
+    snooze: null,
     ...fields,
   };
 }
