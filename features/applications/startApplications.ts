@@ -1,0 +1,6 @@
+import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { createChecklistStore } from './checklistStore';
+
+export function startApplications(runtime: AppRuntime): Promise<void> {
+  return runtime.getStore(createChecklistStore).removeOrphanedChecklists();
+}
