@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { showToast } from '@/components/Toast';
+import { useDeletionGuard } from '@/features/attachments/useDeletionGuard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureStore, useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -15,8 +16,10 @@ export interface FileActions {
   /** Shares several files as one ZIP archive. */
   shareFiles(files: LibraryFile[]): Promise<void>;
   saveToDevice(files: LibraryFile[]): Promise<void>;
-  /** Offers Undo. */
-  deleteFiles(files: Pick<LibraryFile, 'id'>[]): Promise<void>;
+  /** Asks first when a file is attached to a task or block, then calls `onConfirm`, deletes and offers Undo. */
+  deleteFiles(files: Pick<LibraryFile, 'id'>[], onConfirm?: () => void): Promise<void>;
+  /** The question about attached files. A screen that deletes files must render it. */
+  deletionDialog: ReactNode;
   /** The progress of an archive, with Cancel. A screen that shares several files must render it. */
   progressDialog: ReactNode;
 }
@@ -26,6 +29,7 @@ export function useFileActions(): FileActions {
   const library = useFeatureStore(createLibraryStore);
   const navigation = useAppNavigation();
   const { t } = useTranslation();
+  const { confirmDeletion, deletionDialog } = useDeletionGuard();
   const [zipPercent, setZipPercent] = useState<number>();
   // Android rejects a second share sheet or directory picker while the first is open.
   const activeExportRef = useRef<AbortController>(null);
@@ -75,8 +79,11 @@ export function useFileActions(): FileActions {
     openFile: ({ id }) => navigation.navigate('Viewer', { fileId: id }),
     shareFiles: (files) => runExport(files, 'shareFailed', (signal) => shareFiles(files, signal)),
     saveToDevice: (files) => runExport(files, 'saveFailed', () => saveToDevice(files)),
-    async deleteFiles(files) {
-      const { undoDeletion } = await library.deleteFiles(files.map(({ id }) => id));
+    async deleteFiles(files, onConfirm) {
+      const fileIds = files.map(({ id }) => id);
+      if (!(await confirmDeletion(fileIds))) return;
+      onConfirm?.();
+      const { undoDeletion } = await library.deleteFiles(fileIds);
       async function handleUndo(): Promise<void> {
         if (!(await undoDeletion())) showToast({ tone: 'warning', message: t('library.errors.undoExpired') });
       }
@@ -86,6 +93,7 @@ export function useFileActions(): FileActions {
         action: { label: t('common.undo'), onPress: handleUndo },
       });
     },
+    deletionDialog,
     progressDialog: zipPercent !== undefined && (
       <ProgressDialog
         title={t('library.zip.title')}

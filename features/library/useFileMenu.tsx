@@ -31,10 +31,7 @@ export function useFileMenu(actions: FileActions, { onSelect, onDelete }: FileMe
       label: t('common.delete'),
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress() {
-        onDelete?.();
-        void actions.deleteFiles([file]);
-      },
+      onPress: () => actions.deleteFiles([file], onDelete),
     };
     if (fileStore.getFileSize(file.uri) === null) return [deleteAction];
     const sheetActions: (SheetAction | undefined)[] = [

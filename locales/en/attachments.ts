@@ -7,4 +7,18 @@ export const attachments = {
     one: 'An attached file was deleted from the Library.',
     other: '%{count} attached files were deleted from the Library.',
   },
+  remindMe: 'Remind me',
+  uses: {
+    title: { one: 'Delete an attached file?', other: 'Delete %{count} files?' },
+    message: {
+      one: 'You will no longer be able to open it from:',
+      other: 'You will no longer be able to open the attached ones from:',
+    },
+    task: 'Task',
+    doneTask: 'Finished task',
+    block: 'Block · %{date}',
+    blocks: 'Block · %{date} and %{count} more',
+    more: 'and %{count} more',
+    delete: 'Delete anyway',
+  },
 };

@@ -20,8 +20,7 @@ export function SelectionBar({ selection, actions }: SelectionBarProps): ReactNo
   const readSelection = (): Promise<LibraryFile[]> => library.getFiles(selection.ids);
 
   async function deleteSelection(): Promise<void> {
-    selection.endSelection();
-    await actions.deleteFiles(await readSelection());
+    await actions.deleteFiles(await readSelection(), selection.endSelection);
   }
 
   return (

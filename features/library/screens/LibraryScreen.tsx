@@ -109,6 +109,7 @@ export function LibraryScreen(): ReactNode {
       )}
       {menuOverlay}
       {actions.progressDialog}
+      {actions.deletionDialog}
     </Screen>
   );
 }

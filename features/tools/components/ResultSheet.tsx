@@ -12,6 +12,7 @@ import { RenameDialog } from '@/features/library/components/RenameDialog';
 import type { LibraryFile } from '@/features/library/libraryFile';
 import { useFileActions } from '@/features/library/useFileActions';
 import { useLibraryFiles } from '@/features/library/useLibraryFiles';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ResultHeading } from './ResultHeading';
 import { ResultNotices } from './ResultNotices';
@@ -36,7 +37,9 @@ export function ResultSheet(props: ResultSheetProps): ReactNode {
 
 function OpenResultSheet({ run, job, onSave }: ResultSheetProps & { job: ProcessingJob }): ReactNode {
   const { t } = useTranslation();
-  const { openFile, shareFiles, saveToDevice, deleteFiles, progressDialog } = useFileActions();
+  const navigation = useAppNavigation();
+  const { openFile, shareFiles, saveToDevice, deleteFiles, progressDialog, deletionDialog } =
+    useFileActions();
   const { files } = useLibraryFiles(job.outputFileIds);
   const [renamedFile, setRenamedFile] = useState<LibraryFile>();
   const [isChoosingTool, setIsChoosingTool] = useState(false);
@@ -50,12 +53,17 @@ function OpenResultSheet({ run, job, onSave }: ResultSheetProps & { job: Process
   }
 
   function discardOutputs(): void {
-    run.dismissJob();
-    void deleteFiles(files);
+    void deleteFiles(files, run.dismissJob);
+  }
+
+  function openReminderTask(): void {
+    run.closeResult();
+    navigation.push('TaskEditor', { fileIds: files.map(({ id }) => id) });
   }
 
   if (!firstFile) return null;
   if (progressDialog) return progressDialog;
+  if (deletionDialog) return deletionDialog;
   if (isChoosingTool) return <ToolPickerSheet files={files} onClose={() => setIsChoosingTool(false)} />;
   if (renamedFile) return <RenameDialog file={renamedFile} onClose={() => setRenamedFile(undefined)} />;
   return (
@@ -99,6 +107,7 @@ function OpenResultSheet({ run, job, onSave }: ResultSheetProps & { job: Process
         />
       </Row>
       <View style={styles.links}>
+        <Button variant="link" label={t('attachments.remindMe')} onPress={openReminderTask} />
         <Button variant="link" label={t('tools.result.saveToDevice')} onPress={() => saveToDevice(files)} />
         <Button variant="link" label={t('tools.result.useInTool')} onPress={() => setIsChoosingTool(true)} />
         <Button variant="dangerLink" label={t('common.discard')} onPress={discardOutputs} />

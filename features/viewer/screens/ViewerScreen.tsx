@@ -32,8 +32,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
   }, [fileId, isAvailable, library]);
 
   function removeMissingFile(): void {
-    navigation.goBack();
-    void actions.deleteFiles(files);
+    void actions.deleteFiles(files, navigation.goBack);
   }
 
   function renderContent(): ReactNode {
@@ -74,6 +73,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
     >
       <View style={styles.content}>{renderContent()}</View>
       {menuOverlay}
+      {actions.deletionDialog}
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
@@ -144,4 +146,71 @@ it('reports a tap once when it also arrives as an event', () => {
   createDeviceNotifier().addTapListener(listener);
   library.addNotificationResponseReceivedListener.mock.calls[0]![0](RESPONSE);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+describe('the Done and Snooze buttons', () => {
+  const TASK_REQUEST = { ...REQUEST, content: { ...REQUEST.content, categoryIdentifier: 'task' } };
+  const DONE_RESPONSE = { ...RESPONSE, actionIdentifier: 'done' };
+
+  function listenFromColdStart(response: Notifications.NotificationResponse) {
+    library.getLastNotificationResponse.mockReturnValue(response);
+    const listener = jest.fn();
+    createDeviceNotifier().addTapListener(listener);
+    return { listener, emitResponse: library.addNotificationResponseReceivedListener.mock.calls[0]![0] };
+  }
+
+  it('are registered to open the app', async () => {
+    await createDeviceNotifier().setActionTitles({ done: 'Done', snooze: 'Snooze' });
+    expect(library.setNotificationCategoryAsync).toHaveBeenCalledWith('task', [
+      { identifier: 'done', buttonTitle: 'Done', options: { opensAppToForeground: true } },
+      { identifier: 'snooze', buttonTitle: 'Snooze', options: { opensAppToForeground: true } },
+    ]);
+  });
+
+  it('are requested by categoryIdentifier', async () => {
+    const notifier = createDeviceNotifier();
+    await notifier.scheduleNotification(
+      'a',
+      new Date(FIRE_AT_MS),
+      'Rent',
+      'Due',
+      'task/a',
+      'reminders',
+      'task',
+    );
+    expect(library.scheduleNotificationAsync.mock.calls[0]![0].content.categoryIdentifier).toBe('task');
+  });
+
+  it('are read back as the category', async () => {
+    library.getAllScheduledNotificationsAsync.mockResolvedValue([TASK_REQUEST]);
+    expect(await createDeviceNotifier().getScheduledNotifications()).toMatchObject([{ category: 'task' }]);
+  });
+
+  it('stay on an alarm that is restored on Android', async () => {
+    library.getAllScheduledNotificationsAsync.mockResolvedValue([TASK_REQUEST]);
+    await createDeviceNotifier().getScheduledNotifications();
+    const categories = library.scheduleNotificationAsync.mock.calls.map(
+      ([{ content }]) => content.categoryIdentifier,
+    );
+    expect(categories).toEqual(isAndroid ? ['task'] : []);
+  });
+
+  it('report a cold-start action once when it also arrives as an event', () => {
+    const { listener, emitResponse } = listenFromColdStart(DONE_RESPONSE);
+    emitResponse(DONE_RESPONSE);
+    expect(listener.mock.calls).toEqual([[{ id: 'task/a/1', route: 'task/a', action: 'done' }]]);
+  });
+
+  it("report no action for the library's default actionIdentifier", () => {
+    const { listener } = listenFromColdStart({
+      ...RESPONSE,
+      actionIdentifier: 'expo.modules.notifications.actions.DEFAULT',
+    });
+    expect(listener.mock.calls[0]![0].action).toBeUndefined();
+  });
+
+  it('dismiss the notification on Android only', () => {
+    listenFromColdStart(DONE_RESPONSE);
+    expect(library.dismissNotificationAsync.mock.calls).toEqual(isAndroid ? [['task/a/1']] : []);
+  });
 });
