@@ -182,6 +182,11 @@ export const tools = {
     moveUp: 'Move %{name} up',
     moveDown: 'Move %{name} down',
     reorderHint: 'To change the order, hold and drag a file or use the arrows.',
+    showAll: 'See all %{count} files',
+    leftOut: {
+      one: '%{count} file cannot be used and will be left out.',
+      other: '%{count} files cannot be used and will be left out.',
+    },
     tooMany: 'This tool takes up to %{count} files at a time. The rest were left out.',
     tooFew: 'Add at least %{count} files.',
     removeUnreadable: 'To continue, remove the files that cannot be used.',

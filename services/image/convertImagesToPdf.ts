@@ -6,7 +6,6 @@ import { savePdfOutput } from '@/services/pdf/savePdfOutput';
 import type { ImagesToPdfOptions } from '@/services/tools/optionSchemas';
 import type { ToolContext, ToolInput, ToolOutput } from '@/services/tools/ToolDefinition';
 import { embedImage } from './embedImage';
-import { openImageSource } from './encodeImage';
 import { getImagePageLayout } from './imagePageLayout';
 
 const IMAGE_NAME = 'Image';
@@ -18,11 +17,7 @@ async function createImagePage(
   context: PDFContext,
   input: ToolInput,
 ): Promise<PDFRef> {
-  const { ref, imageSize, orientation } = await embedImage(
-    job,
-    context,
-    await openImageSource(job, input.path),
-  );
+  const { ref, imageSize, orientation } = await embedImage(job, context, input.path);
   const { pageWidthPt, pageHeightPt, matrix } = getImagePageLayout(
     imageSize,
     job.options.pageSize,

@@ -3,12 +3,13 @@ import type { FilePath } from '@/services/interfaces/FileStore';
 import type { ImageSize } from '@/services/interfaces/ImageCodec';
 import { LazyStream } from '@/services/pdf/streams/LazyStream';
 import { createHexString } from '@/services/pdf/strings';
-import { encodeImage, type ImageSource } from './encodeImage';
+import { encodeImage, openImageSource } from './encodeImage';
 import { createPartsBody } from './fileParts';
 import { readLatin1, withFileSource, type ByteSource, type FileRange } from './formats/byteSource';
 import {
   getSegmentPayload,
   ICC_PROFILE_PREFIX,
+  isPortableJpeg,
   JPEG_MARKERS,
   readJpegHeader,
   readJpegSegments,
@@ -17,12 +18,12 @@ import {
 import { PNG_COLOR_TYPES, readPngChunks, readPngHeader } from './formats/png';
 import { UPRIGHT_ORIENTATION } from './ImageInfo';
 import type { ImageJob } from './ImageJob';
+import { readImageInfo } from './inspectImage';
 import { isImageSegment } from './removeMetadata';
 
 /** The identifier is followed by the segment's sequence number and the segment count. */
 const ICC_SEGMENT_HEADER_LENGTH = ICC_PROFILE_PREFIX.length + 2;
 const ICC_COLOR_SPACE_OFFSET = 16;
-const GRAY_AND_RGB_COMPONENT_COUNTS = [1, 3];
 const PALETTE_ENTRY_LENGTH = 3;
 
 export interface EmbeddedImage {
@@ -75,11 +76,9 @@ function getJpegColorSpace(
   return request.context.obj(['ICCBased', profileRef]);
 }
 
-/** Returns null for CMYK, whose inversion differs between readers, and for an uncommon encoding. */
 async function embedJpeg(request: EmbedRequest, source: ByteSource): Promise<PDFRef | null> {
   const header = readJpegHeader(source);
-  if (!header.hasCommonEncoding || !GRAY_AND_RGB_COMPONENT_COUNTS.includes(header.componentCount))
-    return null;
+  if (!isPortableJpeg(header)) return null;
   const allSegments = await readJpegSegments(source, request.job.checkpoint);
   const segments = allSegments.filter((segment) => isImageSegment(source, segment));
   const isProfile = ({ marker }: JpegSegment): boolean => marker === JPEG_MARKERS.iccProfile;
@@ -138,17 +137,13 @@ function embedFile(request: EmbedRequest, format: 'jpg' | 'png'): Promise<PDFRef
 }
 
 /** Adds an image XObject without metadata: the file's own data where PDF supports it, otherwise a new JPEG. */
-export async function embedImage(
-  job: ImageJob,
-  context: PDFContext,
-  source: ImageSource,
-): Promise<EmbeddedImage> {
-  const { path, info } = source;
+export async function embedImage(job: ImageJob, context: PDFContext, path: FilePath): Promise<EmbeddedImage> {
+  const info = await readImageInfo(job.services.fileStore, path);
   if (info.format === 'jpg' || info.format === 'png') {
     const ref = await embedFile({ job, context, path }, info.format);
     if (ref) return { ref, imageSize: info, orientation: info.orientation };
   }
-  const image = await encodeImage(job, source, 'jpg');
+  const image = await encodeImage(job, await openImageSource(job, path), 'jpg');
   const ref = await embedFile({ job, context, path: image.path }, 'jpg');
   if (!ref) throw new Error(`The codec's JPEG of format=${info.format} cannot be embedded`);
   return { ref, imageSize: image.imageSize, orientation: UPRIGHT_ORIENTATION };

@@ -39,23 +39,33 @@ async function assertComplete(
   if (format === 'png' && !tail.startsWith('IEND')) await readPngChunks(source, checkpoint);
 }
 
-async function inspectSource(
-  source: ByteSource,
-  format: InputImageFormat,
-  checkpoint: Checkpoint,
-): Promise<ImageInfo> {
+function readSourceInfo(source: ByteSource, format: InputImageFormat): ImageInfo {
   const { widthPx, heightPx, hasAlpha, orientation } = HEADER_READERS[format](source);
   if (!(widthPx > 0 && heightPx > 0))
     throw createCorruptImageError(`widthPx=${widthPx}, heightPx=${heightPx}`);
   if (widthPx * heightPx > MAX_IMAGE_PIXEL_COUNT) {
     throw new JobError('imageTooLarge', `pixelCount=${widthPx * heightPx} exceeds ${MAX_IMAGE_PIXEL_COUNT}`);
   }
-  await assertComplete(source, format, checkpoint);
-
   const size = isTransposedOrientation(orientation)
     ? { widthPx: heightPx, heightPx: widthPx }
     : { widthPx, heightPx };
   return { format, ...size, hasAlpha, orientation, sizeBytes: source.sizeBytes };
+}
+
+function detectImageFormat(fileStore: FileStore, path: FilePath): InputImageFormat {
+  const sizeBytes = fileStore.getFileSize(path);
+  if (sizeBytes === null) throw new JobError('missingFile', `path=${path} does not exist`);
+  if (sizeBytes === 0) throw createCorruptImageError('sizeBytes=0');
+  const format = detectFileFormat(fileStore, path);
+  if (format === null || format === 'pdf')
+    throw new JobError('unsupportedFormat', `format=${format} is not an image format`);
+  return format;
+}
+
+/** Like `inspectImage`, but does not detect truncation. For a caller that reads to the end of the image itself. */
+export async function readImageInfo(fileStore: FileStore, path: FilePath): Promise<ImageInfo> {
+  const format = detectImageFormat(fileStore, path);
+  return withFileSource(fileStore, path, (source) => readSourceInfo(source, format));
 }
 
 /**
@@ -67,12 +77,7 @@ export async function inspectImage(
   path: FilePath,
   checkpoint: Checkpoint = createCheckpoint(),
 ): Promise<ImageInfo> {
-  const sizeBytes = fileStore.getFileSize(path);
-  if (sizeBytes === null) throw new JobError('missingFile', `path=${path} does not exist`);
-  if (sizeBytes === 0) throw createCorruptImageError('sizeBytes=0');
-  const format = detectFileFormat(fileStore, path);
-  if (format === null || format === 'pdf')
-    throw new JobError('unsupportedFormat', `format=${format} is not an image format`);
-
-  return withFileSource(fileStore, path, (source) => inspectSource(source, format, checkpoint));
+  const info = await readImageInfo(fileStore, path);
+  await withFileSource(fileStore, path, (source) => assertComplete(source, info.format, checkpoint));
+  return info;
 }

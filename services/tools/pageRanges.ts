@@ -16,7 +16,7 @@ export type PageRangesResult =
   { ranges: PageRange[]; error?: undefined } | { ranges?: undefined; error: PageRangeError };
 
 const SEPARATOR_PATTERN = /[\s,;，、]+/;
-const DASH_PATTERN = /[-\u2010-\u2015\u2212]/g;
+const DASH_PATTERN = /[-\u2010-\u2015\u2212]|\sto\s|\sसे\s/gi;
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e]/g;
 const RANGE_PATTERN = /^(\d+)(-(\d*))?$/;
 

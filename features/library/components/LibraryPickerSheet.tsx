@@ -1,18 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { Overlay } from '@/components/Overlay';
-import { Row } from '@/components/Row';
-import { Scrim } from '@/components/Scrim';
+import { ListSheet } from '@/components/ListSheet';
 import { SearchField } from '@/components/SearchField';
-import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { radius, spacing } from '@/constants/theme';
+import { radius } from '@/constants/theme';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -67,12 +61,6 @@ function FilePickerPanel({ kind, maxFileCount, onPick, onClose }: LibraryPickerS
   const emptyKey = query.trim() ? 'noMatch' : (kind ?? 'all');
   return (
     <>
-      <Row>
-        <Text role="heading" size="heading" style={styles.fill}>
-          {t('library.picker.title')}
-        </Text>
-        <IconButton icon="close" background="fill" label={t('common.close')} onPress={onClose} />
-      </Row>
       <View style={[styles.search, { borderColor: colors.border }]}>
         <SearchField label={t('library.search')} query={query} onChange={setQuery} />
       </View>
@@ -100,39 +88,16 @@ function FilePickerPanel({ kind, maxFileCount, onPick, onClose }: LibraryPickerS
   );
 }
 
-/** A full-height sheet, because it holds a search field and a virtualized list. It is open while it is rendered. */
+/** It is open while it is rendered. */
 export function LibraryPickerSheet(props: LibraryPickerSheetProps): ReactNode {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const panelStyle = {
-    marginTop: insets.top + spacing.xl,
-    paddingBottom: insets.bottom + spacing.sm,
-    backgroundColor: colors.background,
-    borderColor: colors.border,
-  };
+  const { t } = useTranslation();
   return (
-    <Overlay onClose={props.onClose}>
-      <Scrim onPress={props.onClose} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View style={[styles.panel, panelStyle]}>
-          <FilePickerPanel {...props} />
-        </View>
-      </KeyboardAvoidingView>
-    </Overlay>
+    <ListSheet title={t('library.picker.title')} onClose={props.onClose}>
+      <FilePickerPanel {...props} />
+    </ListSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  container: { flex: 1, pointerEvents: 'box-none' },
-  panel: {
-    flex: 1,
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
   search: { borderWidth: 1, borderRadius: radius.md + 1 },
 });

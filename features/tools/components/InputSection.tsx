@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -6,9 +6,11 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { Text } from '@/components/Text';
+import { MAX_BATCH_FILE_COUNT } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ToolDefinition } from '@/services/tools/ToolDefinition';
+import { InputListSheet } from './InputListSheet';
 import { InputRow } from './InputRow';
 import type { InputFile } from '../inputs/InputFile';
 import type { InputFiles } from '../inputs/useInputFiles';
@@ -16,6 +18,7 @@ import { findItem } from '../jobs/processingJob';
 import type { JobRun } from '../jobs/useJobRun';
 
 const MAX_SKELETON_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNT = 3;
 
 interface InputSectionProps {
   tool: ToolDefinition;
@@ -29,15 +32,18 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
   const { t } = useTranslation();
   const { inputs, pendingCount } = files;
   const { job, isRunning } = run;
+  const [isListOpen, setIsListOpen] = useState(false);
+  // Rows that can be dragged are not virtualized, so a long list is collapsed and opens in a sheet.
+  const isCollapsed = inputs.length + pendingCount > MAX_BATCH_FILE_COUNT;
+  const failedCount = inputs.filter((input) => input.failure).length;
   const isOrdered = tool.inputMode === 'combined';
   const canReorder = isOrdered && inputs.length > 1;
   const signedNames = inputs.filter((input) => input.isSigned).map((input) => input.name);
   const isBatch = job !== undefined && job.items.length > 1;
 
-  // Each prop keeps its identity, so that adding the 200th image does not render the other rows again.
+  // Each prop keeps its identity, so that adding a file does not render the other rows again.
   const renderRow = (input: InputFile, index: number): ReactNode => (
     <InputRow
-      key={input.id}
       input={input}
       item={isBatch ? findItem(job, input.path) : undefined}
       index={index}
@@ -53,7 +59,7 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
     <>
       {isOrdered ? (
         <Sortable.Grid
-          data={inputs}
+          data={isCollapsed ? inputs.slice(0, COLLAPSED_ROW_COUNT) : inputs}
           renderItem={({ item, index }) => renderRow(item, index)}
           rowGap={spacing.md}
           overDrag="vertical"
@@ -63,10 +69,24 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
           onDragEnd={({ fromIndex, toIndex }) => files.moveInput(fromIndex, toIndex)}
         />
       ) : (
-        inputs.map(renderRow)
+        inputs.map((input, index) => <Fragment key={input.id}>{renderRow(input, index)}</Fragment>)
       )}
       {files.isLoading && <SkeletonRows rowCount={Math.min(pendingCount || 1, MAX_SKELETON_ROW_COUNT)} />}
-      {canReorder && (
+      {isCollapsed && failedCount > 0 && (
+        <Notice tone="warning" message={t('tools.inputs.leftOut', { count: failedCount })} />
+      )}
+      {isCollapsed && !files.isLoading && (
+        <Button
+          variant="secondary"
+          icon="format-list-numbered"
+          label={t('tools.inputs.showAll', { count: inputs.length })}
+          onPress={() => setIsListOpen(true)}
+        />
+      )}
+      {isListOpen && (
+        <InputListSheet inputs={inputs} renderRow={renderRow} onClose={() => setIsListOpen(false)} />
+      )}
+      {canReorder && !isCollapsed && (
         <Text size="caption" color="textSecondary">
           {t('tools.inputs.reorderHint')}
         </Text>

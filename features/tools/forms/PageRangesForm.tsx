@@ -1,5 +1,4 @@
 import { useImperativeHandle, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { TextField } from '@/components/TextField';
@@ -9,9 +8,6 @@ import type { OptionsFormProps } from './OptionsForm';
 import { getRangePresets, selectPages, togglePage, type RangeToolId } from './pageSelection';
 import { PageStrip } from './PageStrip';
 import { readInitialOptions } from './readInitialOptions';
-
-// The keypads that have a comma and a hyphen beside the digits.
-const RANGE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 export function PageRangesForm({
   toolId,
@@ -45,7 +41,8 @@ export function PageRangesForm({
         <TextField
           label={t(`tools.ranges.labels.${toolId}`)}
           placeholder="1-3, 5"
-          keyboardType={RANGE_KEYBOARD}
+          // Android shows its full keyboard for this type. Some of its keypads lack the comma or the hyphen.
+          keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           value={text}
           hint={isValid ? note : t('tools.ranges.hint')}

@@ -27,6 +27,7 @@ const MARKER_PREFIX = 0xff;
 const MARKER_LENGTH = 2;
 const NON_FRAME_MARKERS = [0xc4, 0xc8, 0xcc];
 const HUFFMAN_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const GRAY_AND_RGB_COMPONENT_COUNTS = [1, 3];
 const MAX_SEGMENT_COUNT = 10_000;
 const HEADER_SEARCH_LENGTH = 4096;
 const SCAN_SEARCH_LENGTH = 256 * 1024;
@@ -146,4 +147,9 @@ export function readJpegHeader(source: ByteSource): JpegHeader {
     componentCount: view.getUint8(5),
     hasCommonEncoding: HUFFMAN_FRAME_MARKERS.includes(frame.marker) && view.getUint8(0) === 8,
   };
+}
+
+/** False for CMYK, whose inversion differs between decoders, and for an encoding that some of them lack. */
+export function isPortableJpeg({ hasCommonEncoding, componentCount }: JpegHeader): boolean {
+  return hasCommonEncoding && GRAY_AND_RGB_COMPONENT_COUNTS.includes(componentCount);
 }

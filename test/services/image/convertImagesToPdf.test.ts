@@ -79,6 +79,17 @@ it.each(['jpg', 'png', 'webp'] as const)('embeds no location from format=%s', as
   expect(bytes.includes(LOCATION_MARKER)).toBe(false);
 });
 
+it('embeds no location from a second JPEG that is appended to the first', async () => {
+  const images = [createPhoto(), addLocation(createQuadrantImage())];
+  const input = Buffer.concat(await Promise.all(images.map((image) => image.jpeg().toBuffer())));
+  expect((await createPdf(input)).includes(LOCATION_MARKER)).toBe(false);
+});
+
+it('rejects a truncated PNG', async () => {
+  const input = (await createPhoto().png().toBuffer()).subarray(0, 5000);
+  expect((await runTool('convertImagesToPdf', [input])).error?.code).toBe('corruptFile');
+});
+
 it.each([
   ['a4', ['842x595', '595x842']],
   ['letter', ['792x612', '612x792']],

@@ -150,8 +150,18 @@ describe('verifyImage', () => {
     await expect(verifyImage(services, inputPath)).rejects.toMatchObject({ code: 'unsupportedFormat' });
   });
 
+  it.each([
+    ['srgb', 0],
+    ['cmyk', 1],
+  ])('decodes a JPEG in colourspace=%s %i times', async (colourspace, expectedCount) => {
+    const transformImage = jest.fn(services.imageCodec.transformImage);
+    const inputPath = await writeInput(createQuadrantImage().toColourspace(colourspace).jpeg());
+    await verifyImage({ ...services, imageCodec: { transformImage } }, inputPath);
+    expect(transformImage).toHaveBeenCalledTimes(expectedCount);
+  });
+
   it('leaves no temporary file', async () => {
-    await verifyImage(services, await writeInput(createQuadrantImage().jpeg()));
+    await verifyImage(services, await writeInput(createQuadrantImage().png()));
     expect(services.fileStore.listNames('cache/temporary')).toEqual([]);
   });
 });
