@@ -1,9 +1,11 @@
 import { settleRestore } from '@/features/backup/restoreStaging';
 import { startFocus } from '@/features/focus/startFocus';
+import { startGoals } from '@/features/goals/startGoals';
 import { startLibrary } from '@/features/library/startLibrary';
 import { startReminders } from '@/features/reminders/startReminders';
 import { startRoutines } from '@/features/routines/startRoutines';
 import { createSettingsStore } from '@/features/settings/settingsStore';
+import { startStudyPlans } from '@/features/studyPlan/startStudyPlans';
 import { startJobs } from '@/features/tools/startJobs';
 import type { Services } from '@/services/interfaces/Services';
 import { AppRuntime } from '@/services/runtime/AppRuntime';
@@ -27,6 +29,14 @@ export async function openRuntime(services: Services, restartApp: () => void): P
 
 /** Starts the work that continues while the app is open. No screen waits for it. */
 export async function startFeatures(runtime: AppRuntime): Promise<void> {
-  const starts = [startJobs, startLibrary, startFocus, startRoutines, startReminders];
+  const starts = [
+    startJobs,
+    startLibrary,
+    startFocus,
+    startRoutines,
+    startGoals,
+    startStudyPlans,
+    startReminders,
+  ];
   await Promise.all([runtime.repository.removeOtherGenerations(), ...starts.map((start) => start(runtime))]);
 }
