@@ -1,7 +1,7 @@
 import { createLibraryStore } from '@/features/library/libraryStore';
 import { createSettingsStore } from '@/features/settings/settingsStore';
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
-import type { AppLifecycle } from '@/services/interfaces/AppLifecycle';
+import { addReturnListener } from '@/services/jobs/addReturnListener';
 import { classifyError } from '@/services/jobs/classifyError';
 import { getOutputName } from '@/services/jobs/getOutputName';
 import { createFailure, type JobFailure } from '@/services/jobs/JobError';
@@ -15,15 +15,6 @@ export interface JobExecution {
   request: Omit<JobRequest, 'outputDirectory'>;
   controller: AbortController;
   onProgress(fraction: number): void;
-}
-
-/** Returns a function that removes the listener. */
-function addReturnListener(appLifecycle: AppLifecycle, onReturn: () => void): () => void {
-  let wasInBackground = false;
-  return appLifecycle.addListener((state) => {
-    if (state === 'background') wasInBackground = true;
-    else if (wasInBackground) onReturn();
-  });
 }
 
 function toFailedItem({ code, details }: JobFailure): Partial<JobItem> {
