@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { PDFDocument } from 'pdf-lib/cjs';
 import { createPdfInput, createProtectedPdfInput } from '@/test/support/toolInputs';
 import { expect, test } from './support/fixtures';
+import type { PreviewApp } from './support/PreviewApp';
 import { openTool, pickInputs, setLowFreeSpace } from './support/toolActions';
 
 test('merges 3 and 4 pages, shares the result and lists it in the Library', async ({ app, page }) => {
@@ -57,5 +58,33 @@ test('retries a job that failed for lack of space after a restart', async ({ app
   await app.openTab('Tools');
   await app.press('Rotate PDF · Form.pdf, Not enough space');
   await app.press('Retry');
+  await expect(app.getText('Form rotated.pdf')).toBeVisible();
+});
+
+/** Both clicks arrive before React renders the result of the first. */
+async function pressTwice(app: PreviewApp, name: string) {
+  await app.page.getByRole('button', { name, exact: true }).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+}
+
+test('starts one job on a double tap on Run', async ({ app }) => {
+  await app.launch();
+  await openTool(app, 'rotatePdf', await createPdfInput('Form.pdf'));
+  await pressTwice(app, 'Run');
+  await app.press('Save to Library');
+  await app.openTab('Library');
+  await expect(app.getText(/^Form rotated/)).toHaveText(['Form rotated.pdf']);
+});
+
+test('undoes a double tap on Discard', async ({ app }) => {
+  await app.launch();
+  await openTool(app, 'rotatePdf', await createPdfInput('Form.pdf'));
+  await app.press('Run');
+  await pressTwice(app, 'Discard');
+  await app.press('Undo');
+  await app.press('Back');
+  await app.openTab('Library');
   await expect(app.getText('Form rotated.pdf')).toBeVisible();
 });

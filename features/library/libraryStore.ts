@@ -1,5 +1,6 @@
 import { getFileKind, MIME_TYPES, type FileFormat } from '@/services/files/fileFormats';
 import { getUniqueFileName, splitFileName } from '@/services/files/fileNames';
+import { moveAllFiles } from '@/services/files/moveAllFiles';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { ImageSize } from '@/services/interfaces/ImageCodec';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
@@ -36,6 +37,8 @@ export interface NewLibraryFile {
 }
 
 export interface Deletion {
+  /** Leaves out the files that were deleted already. */
+  fileCount: number;
   /** Resolves to false when `UNDO_TIMEOUT_MS` has passed and the files are gone. */
   undoDeletion(): Promise<boolean>;
 }
@@ -54,6 +57,24 @@ export interface LibraryStore {
   settleTrash(): Promise<void>;
   /** Returns the stored files that no key names. */
   findUnlistedPaths(): Promise<FilePath[]>;
+}
+
+function createRecord(newFile: NewLibraryFile, now: string): LibraryFile {
+  const { name, format, sizeBytes, pageCount, imageSize, sourceJobId } = newFile;
+  const id = createId();
+  return {
+    ...imageSize,
+    id,
+    name,
+    uri: `${LIBRARY_DIRECTORY}/${id}.${format}`,
+    kind: getFileKind(format),
+    mime: MIME_TYPES[format],
+    sizeBytes,
+    pageCount,
+    isEncrypted: newFile.isEncrypted ?? false,
+    createdAt: newFile.createdAt ?? now,
+    sourceJobId,
+  };
 }
 
 export function createLibraryStore(runtime: AppRuntime): LibraryStore {
@@ -85,30 +106,14 @@ export function createLibraryStore(runtime: AppRuntime): LibraryStore {
   async function addFiles(newFiles: NewLibraryFile[]): Promise<LibraryFile[]> {
     const now = clock.getNow().toISOString();
     const usedNames = getLowerCaseNames();
-    const moves: { sourcePath: FilePath; file: LibraryFile }[] = [];
-    try {
-      for (const { sourcePath, name, format, imageSize, ...newFile } of newFiles) {
-        const id = createId();
-        const file = {
-          ...imageSize,
-          id,
-          name: reserveName(createDisplayName(name, format), usedNames),
-          uri: `${LIBRARY_DIRECTORY}/${id}.${format}`,
-          kind: getFileKind(format),
-          mime: MIME_TYPES[format],
-          sizeBytes: newFile.sizeBytes,
-          pageCount: newFile.pageCount,
-          isEncrypted: newFile.isEncrypted ?? false,
-          createdAt: newFile.createdAt ?? now,
-          sourceJobId: newFile.sourceJobId,
-        };
-        await fileStore.moveFile(sourcePath, file.uri);
-        moves.push({ sourcePath, file });
-      }
-    } catch (error) {
-      await Promise.allSettled(moves.map(({ sourcePath, file }) => fileStore.moveFile(file.uri, sourcePath)));
-      throw error;
-    }
+    const moves = newFiles.map((newFile) => {
+      const name = reserveName(createDisplayName(newFile.name, newFile.format), usedNames);
+      return { sourcePath: newFile.sourcePath, file: createRecord({ ...newFile, name }, now) };
+    });
+    await moveAllFiles(
+      fileStore,
+      moves.map(({ sourcePath, file }) => ({ sourcePath, destinationPath: file.uri })),
+    );
     const files = moves.map(({ file }) => file);
     await writeRecords(files);
     return files;
@@ -151,6 +156,7 @@ export function createLibraryStore(runtime: AppRuntime): LibraryStore {
     });
     runtime.addCleanup(cancelTimeout);
     return {
+      fileCount: files.length,
       async undoDeletion() {
         if (!canUndo) return false;
         canUndo = false;

@@ -83,13 +83,15 @@ export function useFileActions(): FileActions {
       const fileIds = files.map(({ id }) => id);
       if (!(await confirmDeletion(fileIds))) return;
       onConfirm?.();
-      const { undoDeletion } = await library.deleteFiles(fileIds);
+      const { fileCount, undoDeletion } = await library.deleteFiles(fileIds);
+      // After a double tap, a second toast would replace the one whose Undo restores the files.
+      if (fileCount === 0) return;
       async function handleUndo(): Promise<void> {
         if (!(await undoDeletion())) showToast({ tone: 'warning', message: t('library.errors.undoExpired') });
       }
       showToast({
         icon: 'trash-can-outline',
-        message: t('library.deleted', { count: files.length }),
+        message: t('library.deleted', { count: fileCount }),
         action: { label: t('common.undo'), onPress: handleUndo },
       });
     },

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { showToast } from '@/components/Toast';
 import type { ToolId } from '@/constants/toolIds';
@@ -45,6 +45,8 @@ export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun
   const [jobId, setJobId] = useState(initialJob?.id);
   const [isResultClosed, setIsResultClosed] = useState(initialJob?.state === 'failed');
   const { record } = useRecord(jobCollection, jobId);
+  // A second tap can arrive before the progress has replaced the button, and so before `isRunning` is true.
+  const isStartedRef = useRef(false);
   const isRunning = record !== undefined && isActive(record);
   const job =
     isRunning || files.inputs.some(({ path }) => record?.inputUris.includes(path)) ? record : undefined;
@@ -56,6 +58,10 @@ export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun
     if (!navigation.isFocused()) showToast({ tone: 'success', message: t('tools.job.finished', { title }) });
   }
 
+  useEffect(() => {
+    if (!isRunning) isStartedRef.current = false;
+  }, [isRunning, record]);
+
   function selectUnfinishedInputs(): InputFile[] {
     const isFinished = ({ path }: InputFile): boolean =>
       job !== undefined && job.state !== 'done' && findItem(job, path)?.state === 'done';
@@ -66,6 +72,8 @@ export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun
   }
 
   function startJob(toolId: ToolId, options: object, inputs?: InputFile[]): void {
+    if (isStartedRef.current) return;
+    isStartedRef.current = true;
     const replacedJobId = record?.state === 'failed' ? record.id : undefined;
     const started = jobStore.startJob({
       toolId,

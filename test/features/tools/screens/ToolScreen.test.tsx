@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { launchApp, type TestApp } from '../../../support/launchApp';
 import { pauseNextMove } from '../../../support/pauseNextMove';
 import { openTool } from '../../../support/toolActions';
-import { createCorruptPdfInput, createPdfInput, createProtectedPdfInput } from '../../../support/toolInputs';
+import { createCorruptPdfInput, createPdfInput, createPhotoInput, createProtectedPdfInput } from '../../../support/toolInputs';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
@@ -80,6 +80,27 @@ describe('inputs', () => {
     await app.press('Choose images');
     await app.press('Camera');
     expect(await screen.findByText('Dinpatra is not allowed to use the camera.')).toBeOnTheScreen();
+  });
+});
+
+describe('more than 20 images', () => {
+  beforeEach(async () => {
+    const { bytes } = await createPhotoInput('');
+    const photos = Array.from({ length: 20 }, (_, index) => ({ name: `${index + 1}.jpg`, bytes }));
+    await openTool(app, 'convertImagesToPdf', ...photos, { name: '21.jpg', bytes: bytes.slice(0, 40) });
+  });
+
+  it('lists only the first rows', () => {
+    expect(screen.getAllByLabelText(/^Remove /)).toHaveLength(3);
+  });
+
+  it('reports an unreadable image whose row is not listed', () => {
+    expect(screen.getByText('1 file cannot be used and will be left out.')).toBeOnTheScreen();
+  });
+
+  it('lists the other rows in a sheet', async () => {
+    await app.press('See all 21 files');
+    expect(await screen.findByText('4.jpg')).toBeOnTheScreen();
   });
 });
 
