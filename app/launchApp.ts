@@ -1,4 +1,6 @@
+import { startApplications } from '@/features/applications/startApplications';
 import { settleRestore } from '@/features/backup/restoreStaging';
+import { startCamera } from '@/features/camera/startCamera';
 import { startFocus } from '@/features/focus/startFocus';
 import { startGoals } from '@/features/goals/startGoals';
 import { startLibrary } from '@/features/library/startLibrary';
@@ -36,6 +38,8 @@ export async function startFeatures(runtime: AppRuntime): Promise<void> {
     startRoutines,
     startGoals,
     startStudyPlans,
+    startApplications,
+    startCamera,
     startReminders,
   ];
   await Promise.all([runtime.repository.removeOtherGenerations(), ...starts.map((start) => start(runtime))]);

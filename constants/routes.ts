@@ -31,6 +31,9 @@ export type RootStackParamList = {
   Focus: { date?: CalendarDate; blockId?: string } | undefined;
   TaskEditor: { taskId?: string; fileIds?: string[] } | undefined;
   ApplicationChecklist: { taskId: string };
+  RequirementEditor: { taskId: string; documentId?: string };
+  DocumentPreparation: { taskId: string; documentId: string };
+  Camera: undefined;
   GoalEditor: { goalId?: string } | undefined;
   GoalDetail: { goalId: string };
   Celebration: { goalId: string; dayCount: number };

@@ -2,7 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { RootStackParamList } from '@/constants/routes';
 import { ApplicationChecklistScreen } from '@/features/applications/screens/ApplicationChecklistScreen';
+import { DocumentPreparationScreen } from '@/features/applications/screens/DocumentPreparationScreen';
+import { RequirementEditorScreen } from '@/features/applications/screens/RequirementEditorScreen';
 import { BackupScreen } from '@/features/backup/screens/BackupScreen';
+import { CameraScreen } from '@/features/camera/screens/CameraScreen';
 import { CompareScreen } from '@/features/compare/screens/CompareScreen';
 import { FocusScreen } from '@/features/focus/screens/FocusScreen';
 import { CelebrationScreen } from '@/features/goals/screens/CelebrationScreen';
@@ -45,6 +48,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Focus" component={FocusScreen} />
           <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
           <Stack.Screen name="ApplicationChecklist" component={ApplicationChecklistScreen} />
+          <Stack.Screen name="RequirementEditor" component={RequirementEditorScreen} />
+          <Stack.Screen name="DocumentPreparation" component={DocumentPreparationScreen} />
+          <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
           <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
           <Stack.Screen name="Celebration" component={CelebrationScreen} options={{ animation: 'fade' }} />
