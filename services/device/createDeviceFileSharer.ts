@@ -4,6 +4,7 @@ import { getUniqueFileName, sanitizeFileName } from '@/services/files/fileNames'
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
 import type { ExportedFile, FileSharer } from '@/services/interfaces/FileSharer';
 import type { FilePath, FileStore } from '@/services/interfaces/FileStore';
+import { joinFileUri } from './joinFileUri';
 
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const NAME_COLLISION_CODES = ['ERR_DESTINATION_ALREADY_EXISTS'];
@@ -26,7 +27,7 @@ export function createDeviceFileSharer(fileStore: FileStore): FileSharer {
   async function createNamedCopy(path: FilePath, name: string): Promise<File> {
     const directory = new Directory(fileStore.getUri(createTemporaryPath()));
     directory.create({ intermediates: true });
-    const namedCopy = new File(directory, name);
+    const namedCopy = new File(joinFileUri(directory, name));
     await new File(fileStore.getUri(path)).copy(namedCopy);
     return namedCopy;
   }

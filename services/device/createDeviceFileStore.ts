@@ -6,15 +6,16 @@ import {
   type FileStore,
   type FileWriter,
 } from '@/services/interfaces/FileStore';
+import { joinFileUri } from './joinFileUri';
 
-function getSegments(path: FilePath): [Directory, string] {
+function resolveUri(path: FilePath): string {
   return path.startsWith(CACHE_PATH_PREFIX)
-    ? [Paths.cache, path.slice(CACHE_PATH_PREFIX.length)]
-    : [Paths.document, path];
+    ? joinFileUri(Paths.cache, path.slice(CACHE_PATH_PREFIX.length))
+    : joinFileUri(Paths.document, path);
 }
 
-const getFile = (path: FilePath): File => new File(...getSegments(path));
-const getDirectory = (path: FilePath): Directory => new Directory(...getSegments(path));
+const getFile = (path: FilePath): File => new File(resolveUri(path));
+const getDirectory = (path: FilePath): Directory => new Directory(resolveUri(path));
 
 function prepareDestination(path: FilePath): File {
   const file = getFile(path);
@@ -61,6 +62,14 @@ function deletePath(path: FilePath): void {
   [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
 }
 
+async function importFile(sourceUri: string, destinationPath: FilePath): Promise<void> {
+  const source = new File(sourceUri);
+  const destination = prepareDestination(destinationPath);
+  await source.copy(destination, { overwrite: true });
+  // Android copies as many bytes as the descriptor reports, which is 0 when a provider streams through a pipe.
+  if (destination.size === 0) destination.write(await source.bytes());
+}
+
 export function createDeviceFileStore(): FileStore {
   return {
     openReader,
@@ -68,12 +77,11 @@ export function createDeviceFileStore(): FileStore {
     getFileSize,
     listNames,
     deletePath,
+    importFile,
     copyFile: async (sourcePath, destinationPath) =>
       getFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
     moveFile: async (sourcePath, destinationPath) =>
       getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
-    importFile: async (sourceUri, destinationPath) =>
-      new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true }),
     getUri: (path) => getFile(path).uri,
     // Typed as a number, but iOS returns null when it cannot read the volume's attributes.
     getFreeBytes: () => Paths.availableDiskSpace ?? null,

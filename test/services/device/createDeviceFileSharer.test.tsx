@@ -31,6 +31,13 @@ it('shares a copy that has the sanitized display name', async () => {
   expect(options).toEqual({ mimeType: 'application/pdf' });
 });
 
+it('escapes the characters of a name that Android rejects in a URI', async () => {
+  await fileSharer.shareFile({ ...REPORT, name: 'Form [2^3].pdf' });
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/Form%20%5B2%5E3%5D\.pdf$/), {
+    mimeType: 'application/pdf',
+  });
+});
+
 it('numbers a saved file instead of overwriting', async () => {
   new File(downloads, 'report.pdf').create();
   await fileSharer.saveToDevice([REPORT, REPORT]);

@@ -14,6 +14,7 @@ afterEach(() => {
 it.each([
   ['library/a.pdf', 'file:///mock/document/library/a.pdf'],
   ['cache/temporary/a.pdf', 'file:///mock/cache/temporary/a.pdf'],
+  ['library/[a].pdf', 'file:///mock/document/library/%5Ba%5D.pdf'],
 ])('resolves %s to %s', (path, expectedUri) => {
   expect(fileStore.getUri(path)).toBe(expectedUri);
 });
@@ -59,6 +60,13 @@ it('keeps the source of an import', async () => {
   writeFileBytes(fileStore, 'cache/a.pdf', BYTES);
   await fileStore.importFile('file:///mock/cache/a.pdf', 'inputs/b.pdf');
   expect([fileStore.getFileSize('cache/a.pdf'), fileStore.getFileSize('inputs/b.pdf')]).toEqual([5, 5]);
+});
+
+it('reads the source as a stream when the copy is empty', async () => {
+  writeFileBytes(fileStore, 'cache/a.pdf', BYTES);
+  jest.spyOn(File.prototype, 'copy').mockImplementation(async (destination) => destination.create());
+  await fileStore.importFile('file:///mock/cache/a.pdf', 'inputs/b.pdf');
+  expect([...readFileBytes(fileStore, 'inputs/b.pdf')]).toEqual([1, 2, 3, 4, 5]);
 });
 
 it('deletes a directory with its contents', () => {
