@@ -12,6 +12,10 @@ it.each([
   expect(new TextDecoder(label).decode(Uint8Array.from(bytes))).toBe(expectedText);
 });
 
+it('passes its options to the decoder', () => {
+  expect(() => new TextDecoder('utf-8', { fatal: true }).decode(Uint8Array.of(0xff))).toThrow();
+});
+
 it('lets fontkit load and shape Hindi', async () => {
   expect((await shapeText(createNodeFontLoader(), 'गोपनीय')).width).toBeGreaterThan(2000);
 });
