@@ -27,14 +27,12 @@ export function Field({
       </Text>
       {children}
       {note ? (
-        <Text
-          size="caption"
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          color={error ? 'danger' : 'textSecondary'}
-        >
-          {note}
-        </Text>
+        // The native Text ignores aria-live.
+        <View aria-live="polite" collapsable={false}>
+          <Text size="caption" role={error ? 'alert' : undefined} color={error ? 'danger' : 'textSecondary'}>
+            {note}
+          </Text>
+        </View>
       ) : null}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius, spacing, TAB_BAR_HEIGHT } from '@/constants/theme';
@@ -41,7 +42,10 @@ const TOAST_CONFIG = {
 };
 
 export function ToastHost(): ReactNode {
-  const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_SIZE + spacing.xxl;
+  const barHeight = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + spacing.sm;
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize for it.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomOffset = Math.max(barHeight, keyboardHeight) + FLOATING_BUTTON_SIZE + spacing.xl;
   return <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={bottomOffset} />;
 }
 
