@@ -16,7 +16,7 @@ import { RunningApp } from './RunningApp';
 
 interface AppProps {
   services: Services;
-  /** Called at each launch, when every feature has started. */
+  /** Called at each launch, when every feature has started or failed to. */
   onLaunch?(runtime: AppRuntime): void;
 }
 

@@ -22,7 +22,13 @@ export function RunningApp({ runtime, hasRestored, onLaunch }: RunningAppProps):
       showToast({ tone: 'danger', message: translate(`common.storage.${problem}`) }),
     );
     if (hasRestored) showToast({ tone: 'success', message: translate('backup.restored') });
-    void startFeatures(runtime).then(() => reportLaunch());
+    void startFeatures(runtime)
+      .catch((error: unknown) => {
+        // A release build ignores an unhandled rejection, and the screens work without the failed feature.
+        console.error(error);
+        showToast({ tone: 'danger', message: translate('common.failure.title') });
+      })
+      .then(() => reportLaunch());
     return () => runtime.dispose();
   }, [hasRestored, runtime]);
   return (

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { createSettingsStore } from '@/features/settings/settingsStore';
+import { Repository } from '@/services/storage/Repository';
 import { createTestServices } from '../support/createTestServices';
 import { launchApp } from '../support/launchApp';
 
@@ -18,6 +19,17 @@ it('changes nothing and asks for an update when the data has a newer format', as
   render(<App services={services} />);
   expect(await screen.findByText('Update Dinpatra')).toBeOnTheScreen();
   expect([...services.keyValueStore.values]).toEqual([['header', '{"formatVersion":99,"generation":1}']]);
+});
+
+it('shows a toast when a feature fails to start', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const removeGenerations = jest
+    .spyOn(Repository.prototype, 'removeOtherGenerations')
+    .mockRejectedValue(new Error('database is locked'));
+  await launchApp();
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  removeGenerations.mockRestore();
+  consoleError.mockRestore();
 });
 
 it('returns to Home after a screen throws', async () => {
