@@ -4,8 +4,11 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from '@/app/App';
+import { followThemeSetting } from '@/app/followThemeSetting';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { reloadOnTimeZoneChange } from '@/services/device/reloadOnTimeZoneChange';
 
 void preventAutoHideAsync();
 const services = createDeviceServices();
-registerRootComponent(() => createElement(App, { services }));
+reloadOnTimeZoneChange(services.appLifecycle);
+registerRootComponent(() => createElement(App, { services, onLaunch: followThemeSetting }));
