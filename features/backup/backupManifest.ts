@@ -10,7 +10,7 @@ export const ENTRY_NAME_PATTERN = /^(records\/\d+\.json|library\/\w+\.\w+)$/;
 
 const entrySchema = object({
   name: string().matches(ENTRY_NAME_PATTERN).required(),
-  /** See `computeChecksum`. */
+  /** See `Checksum`. */
   checksum: string().required(),
 });
 

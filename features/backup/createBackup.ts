@@ -18,10 +18,11 @@ import {
   type ManifestEntry,
 } from './backupManifest';
 import { isBackedUp } from './backupRecords';
-import { computeChecksum } from './computeChecksum';
+import { Checksum } from './Checksum';
 import { getStageOptions, trackProgress, type OperationOptions } from './trackProgress';
 
 const READ_BATCH_SIZE = 32;
+const READ_CHUNK_LENGTH = 256 * 1024;
 /** A records entry is closed at this many characters, so that parsing one does not block the screen. */
 const RECORDS_ENTRY_LENGTH = 100_000;
 
@@ -95,8 +96,19 @@ async function describeEntries(
 ): Promise<ManifestEntry[]> {
   const advanceProgress = trackProgress(sumFileSizes(services.fileStore, entries), options);
   const manifestEntries: ManifestEntry[] = [];
+  const checksum = new Checksum(services.pdfCrypto);
   for (const { name, path } of entries) {
-    manifestEntries.push({ name, checksum: await computeChecksum(services, path, advanceProgress) });
+    const reader = services.fileStore.openReader(path);
+    try {
+      for (let offset = 0; offset < reader.sizeBytes; offset += READ_CHUNK_LENGTH) {
+        const chunk = reader.readBytes(offset, READ_CHUNK_LENGTH);
+        checksum.addBytes(chunk);
+        await advanceProgress(chunk.length);
+      }
+    } finally {
+      reader.close();
+    }
+    manifestEntries.push({ name, checksum: checksum.finishFile() });
   }
   return manifestEntries;
 }

@@ -2,6 +2,7 @@ import { array, number, object, string, type InferType } from 'yup';
 import { LIBRARY_DIRECTORY } from '@/features/library/libraryFile';
 import { readJsonFile, writeJsonFile } from '@/services/files/jsonFiles';
 import type { FilePath, FileStore } from '@/services/interfaces/FileStore';
+import { createCheckpoint } from '@/services/jobs/createCheckpoint';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 
 /** Holds an extracted backup. It is not under `cache/`, which the system may purge before a restore ends. */
@@ -40,8 +41,13 @@ export async function settleRestore({ repository, services: { fileStore } }: App
   const plan = readRestorePlan(fileStore);
   const isCommitted = plan?.generation === repository.generation;
   if (isCommitted) {
-    for (const name of plan.obsoleteNames) fileStore.deletePath(`${LIBRARY_DIRECTORY}/${name}`);
+    const checkpoint = createCheckpoint();
+    for (const name of plan.obsoleteNames) {
+      await checkpoint.yieldIfDue();
+      fileStore.deletePath(`${LIBRARY_DIRECTORY}/${name}`);
+    }
     for (const name of fileStore.listNames(`${STAGING_DIRECTORY}/${LIBRARY_DIRECTORY}`)) {
+      await checkpoint.yieldIfDue();
       const path = `${LIBRARY_DIRECTORY}/${name}`;
       await fileStore.moveFile(`${STAGING_DIRECTORY}/${path}`, path);
     }

@@ -15,7 +15,7 @@ import {
   MAX_JSON_SIZE_BYTES,
   type BackupManifest,
 } from './backupManifest';
-import { computeChecksum } from './computeChecksum';
+import { Checksum } from './Checksum';
 import { STAGING_DIRECTORY } from './restoreStaging';
 import { trackProgress, type AdvanceProgress, type OperationOptions } from './trackProgress';
 
@@ -51,18 +51,25 @@ function readEntries(reader: FileReader): Map<string, ZipDirectoryEntry> {
   return new Map(entries.map((entry) => [entry.name, entry]));
 }
 
+/** Resolves to the checksum of the extracted bytes. */
 async function extractEntry(
   fileStore: FileStore,
   reader: FileReader,
   entry: ZipDirectoryEntry,
+  checksum: Checksum,
   advanceProgress: AdvanceProgress,
-): Promise<void> {
+): Promise<string> {
   if (entry.name.endsWith('.json') && entry.sizeBytes > MAX_JSON_SIZE_BYTES) {
     throw new BackupError('damagedBackup', `entry name=${entry.name} has sizeBytes=${entry.sizeBytes}`);
   }
   const writer = fileStore.openWriter(getStagedPath(entry.name));
+  function writeBytes(bytes: Uint8Array): void {
+    writer.writeBytes(bytes);
+    checksum.addBytes(bytes);
+  }
   try {
-    await extractZipEntry(reader, entry, writer, advanceProgress);
+    await extractZipEntry(reader, entry, { writeBytes }, advanceProgress);
+    return checksum.finishFile();
   } finally {
     writer.close();
   }
@@ -87,19 +94,21 @@ async function extractBackup(
   const manifestEntry = entries.get(MANIFEST_NAME);
   if (!manifestEntry) throw new BackupError('notBackup', `the archive has no ${MANIFEST_NAME}`);
   const totalBytes = [...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0);
-  // Each byte is processed twice: extracted, then verified.
-  const advanceProgress = trackProgress(2 * totalBytes, options);
-  await extractEntry(fileStore, reader, manifestEntry, advanceProgress);
+  const advanceProgress = trackProgress(totalBytes, options);
+  const checksum = new Checksum(services.pdfCrypto);
+  await extractEntry(fileStore, reader, manifestEntry, checksum, advanceProgress);
   const manifest = parseManifest(readJsonFile(fileStore, getStagedPath(MANIFEST_NAME)));
   assertFreeSpace(fileStore, totalBytes);
 
   const rawKeys: string[] = [];
-  for (const { name, checksum } of manifest.entries) {
+  for (const { name, checksum: expectedChecksum } of manifest.entries) {
     const entry = entries.get(name);
     if (!entry) throw new BackupError('damagedBackup', `the archive has no entry name=${name}`);
-    await extractEntry(fileStore, reader, entry, advanceProgress);
-    if ((await computeChecksum(services, getStagedPath(name), advanceProgress)) !== checksum) {
-      throw new BackupError('damagedBackup', `entry name=${name} does not match checksum=${checksum}`);
+    if ((await extractEntry(fileStore, reader, entry, checksum, advanceProgress)) !== expectedChecksum) {
+      throw new BackupError(
+        'damagedBackup',
+        `entry name=${name} does not match checksum=${expectedChecksum}`,
+      );
     }
     if (isRecordsEntry(entry)) for (const [key] of readStagedRecords(fileStore, name)) rawKeys.push(key);
   }

@@ -1,11 +1,14 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 import type { FilePath, FileStore } from '@/services/interfaces/FileStore';
 import { createCheckpoint, type Checkpoint } from '@/services/jobs/createCheckpoint';
 import { assertFreeSpace } from '@/services/jobs/freeSpace';
 import { JobError } from '@/services/jobs/JobError';
+import { updateCrc32 } from '@/utils/updateCrc32';
 
-// The checksum is computed in JavaScript, so a chunk must fit in one time slice.
-const CHUNK_LENGTH = 128 * 1024;
+// The largest multiple of 4 that a deflate block holds uncompressed.
+const CHUNK_LENGTH = 0xfffc;
+const BLOCK_HEADER_LENGTH = 5;
+const DEFLATE_METHOD = 8;
 // fflate does not write ZIP64. The margin below 4 GiB is for the headers.
 export const MAX_ZIP_CONTENT_BYTES = 4_200_000_000;
 const MAX_ENTRY_COUNT = 0xffff;
@@ -34,6 +37,17 @@ function measureEntries(fileStore: FileStore, entries: ZipEntry[]): number {
   return totalBytes;
 }
 
+/** Wraps `chunk` in an uncompressed deflate block. fflate's level 0 does the same one byte at a time. */
+function createDeflateBlock(chunk: Uint8Array, isLast: boolean): Uint8Array<ArrayBuffer> {
+  const block = new Uint8Array(BLOCK_HEADER_LENGTH + chunk.length);
+  const view = new DataView(block.buffer);
+  view.setUint8(0, Number(isLast));
+  view.setUint16(1, chunk.length, true);
+  view.setUint16(3, ~chunk.length, true);
+  block.set(chunk, BLOCK_HEADER_LENGTH);
+  return block;
+}
+
 async function appendEntry(
   fileStore: FileStore,
   zip: Zip,
@@ -41,16 +55,18 @@ async function appendEntry(
   checkpoint: Checkpoint,
   onChunk: (length: number) => void,
 ): Promise<void> {
-  // Level 0 is used instead of the stored method, whose streamed form java.util.zip.ZipInputStream rejects.
-  const stream = new ZipDeflate(name, { level: 0 });
-  zip.add(stream);
+  // PDFs and images do not shrink, but java.util.zip.ZipInputStream rejects a streamed entry that is not deflated.
+  const file: ZipInputFile = { filename: name, compression: DEFLATE_METHOD, size: 0, crc: 0 };
+  zip.add(file);
   const reader = fileStore.openReader(path);
   try {
     for (let offset = 0, isLast = false; !isLast; offset += CHUNK_LENGTH) {
       await checkpoint.yieldIfDue();
       const chunk = reader.readBytes(offset, CHUNK_LENGTH);
       isLast = offset + CHUNK_LENGTH >= reader.sizeBytes;
-      stream.push(chunk, isLast);
+      file.size += chunk.length;
+      file.crc = updateCrc32(chunk, file.crc);
+      file.ondata?.(null, createDeflateBlock(chunk, isLast), isLast);
       onChunk(chunk.length);
     }
   } finally {

@@ -1,5 +1,6 @@
-import { unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
+import { crc32 } from 'node:zlib';
+import { unzipSync } from 'fflate';
 import { readFileBytes, writeFileBytes } from '@/services/files/fileBytes';
 import { writeZip } from '@/services/files/writeZip';
 import { createTestServices } from '../../support/createTestServices';
@@ -14,14 +15,21 @@ function createStoreWithInput(sizeBytes: number) {
   return { fileStore, bytes };
 }
 
-it.each([0, 1, 131_072, 1_000_001])('keeps every byte of an entry with sizeBytes=%d', async (sizeBytes) => {
+it.each([0, 1, 65_532, 1_000_001])('keeps every byte of an entry with sizeBytes=%d', async (sizeBytes) => {
   const { fileStore, bytes } = createStoreWithInput(sizeBytes);
   await writeZip(fileStore, ENTRIES, OUTPUT_PATH);
   expect(bytes.equals(unzipSync(readFileBytes(fileStore, OUTPUT_PATH))['अंक.pdf']!)).toBe(true);
 });
 
+it('records the CRC of an entry in the central directory', async () => {
+  const { fileStore, bytes } = createStoreWithInput(200_001);
+  await writeZip(fileStore, ENTRIES, OUTPUT_PATH);
+  const archive = Buffer.from(readFileBytes(fileStore, OUTPUT_PATH));
+  expect(archive.readUInt32LE(archive.lastIndexOf('PK\x01\x02') + 16)).toBe(crc32(bytes));
+});
+
 it('reports progress after each chunk', async () => {
-  const { fileStore } = createStoreWithInput(4 * 131_072);
+  const { fileStore } = createStoreWithInput(4 * 65_532);
   const fractions: number[] = [];
   await writeZip(fileStore, ENTRIES, OUTPUT_PATH, { onProgress: (fraction) => fractions.push(fraction) });
   expect(fractions).toEqual([0.25, 0.5, 0.75, 1]);
