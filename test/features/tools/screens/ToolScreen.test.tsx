@@ -3,7 +3,12 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { launchApp, type TestApp } from '../../../support/launchApp';
 import { pauseNextMove } from '../../../support/pauseNextMove';
 import { openTool } from '../../../support/toolActions';
-import { createCorruptPdfInput, createPdfInput, createPhotoInput, createProtectedPdfInput } from '../../../support/toolInputs';
+import {
+  createCorruptPdfInput,
+  createPdfInput,
+  createPhotoInput,
+  createProtectedPdfInput,
+} from '../../../support/toolInputs';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
