@@ -1,3 +1,4 @@
+import { createChecklistStore } from '@/features/applications/checklistStore';
 import { blockDayCollection, type Block } from '@/features/planner/block';
 import { filterDoneKeys, taskCollection, type Task } from '@/features/tasks/task';
 import { createTaskStore } from '@/features/tasks/taskStore';
@@ -14,7 +15,7 @@ export interface FileUses {
   blocks: Block[];
 }
 
-/** Finds the open, planned and recent records that have one of `fileIds` attached. */
+/** Finds the open, planned and recent records that have one of `fileIds` attached or in their checklist. */
 export async function findFileUses(runtime: AppRuntime, fileIds: readonly string[]): Promise<FileUses> {
   const taskRecords = runtime.repository.getCollection(taskCollection);
   const dayRecords = runtime.repository.getCollection(blockDayCollection);
@@ -23,14 +24,15 @@ export async function findFileUses(runtime: AppRuntime, fileIds: readonly string
   const doneKeys = filterDoneKeys(taskRecords.listKeys(), toInstant(startDate).toISOString()).reverse();
   const plannedDates = dayRecords.listKeys().filter((date) => date >= today);
   const pastDates = dayRecords.listKeys().filter((date) => date >= startDate && date < today);
-  const [openTasks, doneTasks, days] = await Promise.all([
+  const [openTasks, doneTasks, days, checklistTaskIds] = await Promise.all([
     runtime.getStore(createTaskStore).readOpenTasks(),
     taskRecords.scanMany(doneKeys),
     dayRecords.scanMany([...plannedDates, ...pastDates.reverse()]),
+    runtime.getStore(createChecklistStore).findTaskIds(fileIds),
   ]);
   const hasFile = (record: Task | Block): boolean => record.fileIds.some((id) => fileIds.includes(id));
   return {
-    tasks: [...openTasks, ...doneTasks].filter(hasFile),
+    tasks: [...openTasks, ...doneTasks].filter((task) => hasFile(task) || checklistTaskIds.includes(task.id)),
     blocks: days.flatMap(({ blocks }) => blocks).filter(hasFile),
   };
 }

@@ -35,7 +35,7 @@ function listFocusReminders(session: FocusSession): Reminder[] {
 export function listExpectedReminders(sources: ReminderSources): Reminder[] {
   return [
     ...(sources.focusSession ? listFocusReminders(sources.focusSession) : []),
-    ...sources.openTasks.flatMap((task) => listTaskReminders(task, sources)),
+    ...listTaskReminders(sources),
     ...listBlockReminders(sources),
     ...sources.activeGoals.flatMap((goal) => listGoalReminders(goal, sources.dates)),
     ...listDigestReminders(sources),

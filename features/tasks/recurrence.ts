@@ -2,6 +2,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { array, number, object, string, type InferType } from 'yup';
 import {
   addCalendarDays,
+  countDaysBetween,
   getMinuteOfDay,
   MINUTES_PER_DAY,
   toCalendarDate,
@@ -71,4 +72,20 @@ export function findNextOccurrence(current: Occurrence, afterAt = current.dueAt)
   const occurrence = findOccurrenceFrom(current.recurrence, startDate);
   if (occurrence.dueAt > thresholdAt) return occurrence;
   return findOccurrenceFrom(current.recurrence, addCalendarDays(startDate, 1));
+}
+
+/** Returns the due times from `startDate` through `endDate`, in milliseconds, without building each occurrence. */
+export function listDueTimes(
+  recurrence: Recurrence,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): number[] {
+  const dueTimesMs: number[] = [];
+  const day = toInstant(startDate);
+  for (let dayCount = countDaysBetween(startDate, endDate); dayCount >= 0; dayCount -= 1) {
+    if (matchesRecurrence(recurrence, day))
+      dueTimesMs.push(new Date(day).setHours(0, recurrence.minuteOfDay));
+    day.setDate(day.getDate() + 1);
+  }
+  return dueTimesMs;
 }

@@ -10,7 +10,7 @@ import {
   type CalendarDate,
 } from '@/utils/calendarDate';
 import { createRecurrence, findOccurrenceFrom, type Recurrence } from './recurrence';
-import { MAX_TASK_NOTE_LENGTH, MAX_TASK_TITLE_LENGTH, type Task } from './task';
+import { MAX_TASK_NOTE_LENGTH, MAX_TASK_TITLE_LENGTH, type Task, type TaskDraft } from './task';
 import { END_OF_DAY_MIN } from './taskRules';
 
 const MORNING_MIN = 9 * 60;
@@ -103,4 +103,15 @@ export function alignSchedule({ dueAt, recurrence }: Schedule): Schedule {
   if (recurrence === null || recurrence.weekdays.length === 0) return { dueAt, recurrence };
   const first = findOccurrenceFrom(recurrence, recurrence.date);
   return first.recurrence.date === recurrence.date ? { dueAt, recurrence } : first;
+}
+
+export function toTaskDraft(values: TaskFormValues): TaskDraft {
+  const { title, note, fileIds, dueAt, reminderLeadMin } = values;
+  return {
+    title,
+    note,
+    fileIds,
+    ...alignSchedule(values),
+    reminderLeadMin: dueAt === null ? null : reminderLeadMin,
+  };
 }

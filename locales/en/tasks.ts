@@ -49,6 +49,7 @@ export const tasks = {
   repeat: {
     label: 'Repeat',
     choices: { never: 'Never', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly' },
+    weekdays: 'On these days',
     everyDay: 'Every day',
     everyMonth: 'Every month',
     dates: 'Due: %{dates} and so on',

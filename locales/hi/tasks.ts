@@ -48,6 +48,7 @@ export const tasks: typeof english = {
   repeat: {
     label: 'दोहराएँ',
     choices: { never: 'कभी नहीं', daily: 'रोज़', weekly: 'हर हफ़्ते', monthly: 'हर महीने' },
+    weekdays: 'इन दिनों',
     everyDay: 'रोज़',
     everyMonth: 'हर महीने',
     dates: 'तारीख़ें: %{dates} और आगे भी',

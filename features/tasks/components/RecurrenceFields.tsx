@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Field } from '@/components/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { WeekdayChips } from '@/components/WeekdayChips';
+import { WeekdayField } from '@/components/WeekdayField';
 import { useTranslation, type Translation } from '@/hooks/useTranslation';
 import { toCalendarDate } from '@/utils/calendarDate';
 import {
@@ -46,25 +46,28 @@ export function RecurrenceFields({ dueAt, recurrence, error, onChange }: Recurre
     if (frequency !== choice) onChange(frequency === 'never' ? null : createRecurrence(frequency, dueAt));
   }
 
+  const isWeekly = recurrence?.frequency === 'weekly';
+  const hint = recurrence ? describeDates(translation, recurrence) : undefined;
   return (
-    <Field
-      label={t('tasks.repeat.label')}
-      error={error}
-      hint={recurrence ? describeDates(translation, recurrence) : undefined}
-    >
-      <SegmentedControl
-        choices={CHOICES.map((value) => ({ value, label: t(`tasks.repeat.choices.${value}`) }))}
-        value={choice}
-        onChange={changeFrequency}
-      />
-      {recurrence?.frequency === 'weekly' && (
-        <WeekdayChips
-          weekdays={recurrence.weekdays}
+    <>
+      <Field label={t('tasks.repeat.label')} hint={isWeekly ? undefined : hint}>
+        <SegmentedControl
+          choices={CHOICES.map((value) => ({ value, label: t(`tasks.repeat.choices.${value}`) }))}
+          value={choice}
+          onChange={changeFrequency}
+        />
+      </Field>
+      {isWeekly && (
+        <WeekdayField
+          label={t('tasks.repeat.weekdays')}
+          value={recurrence.weekdays}
+          error={error}
+          hint={hint}
           onChange={(weekdays) =>
             onChange({ ...recurrence, weekdays, date: toCalendarDate(new Date(dueAt)) })
           }
         />
       )}
-    </Field>
+    </>
   );
 }

@@ -8,6 +8,8 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
+import { ChecklistSummary } from '@/features/applications/components/ChecklistSummary';
+import { useChecklistSummary } from '@/features/applications/useChecklist';
 import { AttachmentSummary } from '@/features/attachments/components/AttachmentSummary';
 import { useAttachmentSummary } from '@/features/attachments/useAttachments';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -41,6 +43,7 @@ export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode
   const isSnoozed = task.snooze !== null && task.snooze.remindAt > now.toISOString();
   const recurrenceText = task.recurrence && formatRecurrence(translation, task.recurrence);
   const attachmentText = useAttachmentSummary(task.fileIds);
+  const checklistText = useChecklistSummary(task.id);
   const details = [timeText, isOverdue && t('tasks.overdue'), recurrenceText, attachmentText].filter(Boolean);
   return (
     <Row gap="xs" style={styles.row}>
@@ -50,7 +53,7 @@ export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode
         onChange={toggleDone}
       />
       <Touchable
-        label={[task.title, ...details].join(', ')}
+        label={[task.title, ...details, checklistText].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         style={styles.main}
       >
@@ -82,6 +85,7 @@ export function TaskRow({ task, impliedDate, control }: TaskRowProps): ReactNode
             <AttachmentSummary fileIds={task.fileIds} />
           </Row>
         )}
+        <ChecklistSummary taskId={task.id} />
       </Touchable>
       {control}
     </Row>

@@ -10,6 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
 import type { ScreenProps } from '@/constants/routes';
+import { ChecklistEntryRow } from '@/features/applications/components/ChecklistEntryRow';
 import { AttachmentField } from '@/features/attachments/components/AttachmentField';
 import { useAttachedEntries } from '@/features/attachments/useAttachments';
 import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
@@ -29,25 +30,35 @@ import {
   getFileReminderValues,
   getFormValues,
   taskFormSchema,
+  toTaskDraft,
 } from '../taskForm';
 import { getTaskFilter } from '../taskRules';
 import { createTaskStore } from '../taskStore';
 import { useTask } from '../useTasks';
 
-export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactNode {
+export function TaskEditorScreen({ route, navigation }: ScreenProps<'TaskEditor'>): ReactNode {
   const taskId = route.params?.taskId;
   const { record: task, ...recordState } = useTask(taskId);
   if (taskId !== undefined && !task) return <MissingRecordScreen section="tasks" {...recordState} />;
-  return <TaskEditor key={taskId} task={task} fileIds={route.params?.fileIds ?? []} />;
+  return (
+    <TaskEditor
+      key={taskId}
+      task={task}
+      fileIds={route.params?.fileIds ?? []}
+      onCreate={({ id }) => navigation.setParams({ taskId: id })}
+    />
+  );
 }
 
 interface TaskEditorProps {
   task: Task | undefined;
   /** The Library files that a new task starts with. */
   fileIds: string[];
+  /** Called when a new task is stored while the editor stays open. */
+  onCreate(task: Task): void;
 }
 
-function TaskEditor({ task, fileIds }: TaskEditorProps): ReactNode {
+function TaskEditor({ task, fileIds, onCreate }: TaskEditorProps): ReactNode {
   const translation = useTranslation();
   const { t } = translation;
   const store = useFeatureStore(createTaskStore);
@@ -63,22 +74,25 @@ function TaskEditor({ task, fileIds }: TaskEditorProps): ReactNode {
   async function saveTask(): Promise<boolean> {
     const result = validate();
     if (!result) return false;
-    const { done, ...fields } = result;
-    const draft = {
-      ...fields,
-      ...alignSchedule(fields),
-      reminderLeadMin: fields.dueAt === null ? null : fields.reminderLeadMin,
-    };
+    const draft = toTaskDraft(result);
     if (task) {
       await store.updateTask(task.id, draft);
-      await store.setTaskDone(task.id, done);
+      await store.setTaskDone(task.id, result.done);
     } else {
       // Shown first, so that the message about a failed write replaces it.
-      const filter = t(`tasks.filters.${getTaskFilter({ ...draft, done }, today)}`);
+      const filter = t(`tasks.filters.${getTaskFilter({ ...result, ...draft }, today)}`);
       showToast({ tone: 'success', message: t('tasks.toasts.saved', { filter }) });
       await store.addTask(draft);
     }
     return true;
+  }
+
+  async function createTask(): Promise<string | undefined> {
+    const result = validate();
+    if (!result) return undefined;
+    const createdTask = await store.addTask(toTaskDraft(result));
+    onCreate(createdTask);
+    return createdTask.id;
   }
 
   function deleteTask(deletedTask: Task): void {
@@ -111,7 +125,6 @@ function TaskEditor({ task, fileIds }: TaskEditorProps): ReactNode {
           onChangeText={(note) => setValues({ note })}
         />
       </Card>
-      <AttachmentField fileIds={values.fileIds} onChange={(ids) => setValues({ fileIds: ids })} />
       <Card>
         <DueFields dueAt={values.dueAt} onChange={(dueAt) => setValues(changeDueAt(values, dueAt))} />
         {values.dueAt !== null && !task?.done && (
@@ -137,6 +150,8 @@ function TaskEditor({ task, fileIds }: TaskEditorProps): ReactNode {
           </Field>
         )}
       </Card>
+      <AttachmentField fileIds={values.fileIds} onChange={(ids) => setValues({ fileIds: ids })} />
+      <ChecklistEntryRow taskId={task?.id} onCreateTask={createTask} />
       {task && (
         <RowGroup>
           <SwitchRow

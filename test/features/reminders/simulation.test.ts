@@ -1,8 +1,10 @@
 import { getStreakOnDate } from '@/features/goals/goalRules';
 import { getItemId, inboxCollection } from '@/features/inbox/inboxItem';
 import { REMINDER_LOG_KEY, reminderLogCollection } from '@/features/reminders/reminder';
+import { createTaskActionHandler } from '@/features/reminders/taskActionHandler';
 import type { ScheduledNotification } from '@/services/interfaces/Notifier';
 import { getMinuteOfDay, toCalendarDate, toClockTime, type CalendarDate } from '@/utils/calendarDate';
+import { SimulatedPlans } from './SimulatedPlans';
 import { startHarness, type ReminderHarness } from './ReminderHarness';
 
 const MS_PER_HOUR = 3_600_000;
@@ -40,11 +42,15 @@ class Simulation {
   private readonly checkInDatesByHabit = new Map<string, Set<string>>();
   private quietHours = { isQuietHoursEnabled: false, ...QUIET_WINDOWS[0]! };
   private previousInboxIds = new Set<string>();
+  private readonly snoozeIds = new Map<string, string>();
+  readonly plans: SimulatedPlans;
+  private lastTaskNotification: ScheduledNotification | undefined;
 
   constructor(
     private readonly app: ReminderHarness,
     private randomState: number,
   ) {
+    this.plans = new SimulatedPlans(app, (limit) => this.getRandomInteger(limit), this.violations);
     app.notifier.addDeliveryListener((notification) => this.checkDelivery(notification));
   }
 
@@ -65,7 +71,10 @@ class Simulation {
       this.app.notifier.setPermission(this.pickItem(['granted', 'granted', 'denied'] as const)!);
     await (isClosed ? this.app.openApp() : this.app.returnToForeground());
     this.checkInbox();
+    await this.pressButton();
     await this.editTasks();
+    await this.plans.editBlocks();
+    await this.plans.editRepeatingTask();
     await this.editHabits();
     await this.editSettings();
     await this.app.waitUntilIdle();
@@ -83,6 +92,24 @@ class Simulation {
     return list[this.getRandomInteger(list.length)];
   }
 
+  /** Each tap is reported twice, as Android does after a relaunch. */
+  private async pressButton() {
+    const notification = this.lastTaskNotification;
+    this.lastTaskNotification = undefined;
+    const action = this.pickItem(['done', 'snooze', undefined] as const);
+    if (!notification || !action) return;
+    const { applyTaskAction } = this.app.runtime.getStore(createTaskActionHandler);
+    const result = await applyTaskAction({ ...notification, action });
+    const secondResult = await applyTaskAction({ ...notification, action });
+    if (secondResult.type !== 'duplicate') this.violations.push(`id=${notification.id} was applied twice`);
+    const taskId = notification.id.split('/')[1]!;
+    if (result.type === 'snoozed')
+      this.snoozeIds.set(taskId, `task/${taskId}/${this.nowMs + 600_000}/snooze`);
+    if (result.type !== 'completed') return;
+    this.openTasks.delete(taskId);
+    this.plans.recordCompletion(taskId, Number(notification.route.split('/')[2]));
+  }
+
   private async editTasks() {
     const { tasks } = this.app;
     const taskId = this.pickItem(this.openTasks.keys());
@@ -93,6 +120,7 @@ class Simulation {
     const action = taskId ? this.pickItem(['add', 'add', 'move', 'complete', 'delete', 'none']) : 'add';
     if (action === 'add') this.openTasks.set((await tasks.addTask(draft)).id, expectation);
     if (!taskId) return;
+    if (action !== 'add' && action !== 'none') this.snoozeIds.delete(taskId);
     if (action === 'move')
       await tasks.updateTask(taskId, draft).then(() => this.openTasks.set(taskId, expectation));
     if (action === 'complete') await tasks.setTaskDone(taskId, true);
@@ -128,11 +156,17 @@ class Simulation {
 
   private isSourceOpen(id: string) {
     const [type, sourceId = '', time = ''] = id.split('/');
+    if (type === 'block') return this.plans.isBlockOpen(sourceId);
+    if (id.endsWith('/snooze') && this.snoozeIds.get(sourceId) !== id) return false;
+    if (sourceId === this.plans.repeatingTaskId) return this.plans.isOccurrenceOpen(Number(time));
+    if (id.endsWith('/snooze')) return this.openTasks.has(sourceId);
     if (type === 'task') return this.openTasks.get(sourceId)?.fireAtMs === Number(time);
     return type !== 'goal' || this.checkInDatesByHabit.get(sourceId)?.has(time.slice(0, 10)) === false;
   }
 
-  private checkDelivery({ id, fireAt }: ScheduledNotification) {
+  private checkDelivery(notification: ScheduledNotification) {
+    const { id, fireAt, category } = notification;
+    if (category === 'task') this.lastTaskNotification = notification;
     const { isQuietHoursEnabled, quietStart, quietEnd } = this.quietHours;
     const time = toClockTime(getMinuteOfDay(fireAt));
     const isQuiet =
@@ -181,6 +215,9 @@ it.each([1, 2])(`keeps every reminder invariant for ${DAY_COUNT} days with seed=
 
   expect(simulation.violations.slice(0, 10)).toEqual([]);
   expect(simulation.deliveredIds.size).toBeGreaterThan(400);
+  for (const pattern of [/^block\//, /\/snooze$/, new RegExp(`^task/${simulation.plans.repeatingTaskId}/`)]) {
+    expect([...simulation.deliveredIds].filter((id) => pattern.test(id)).length).toBeGreaterThan(20);
+  }
   expect(await app.readInboxItems()).toHaveLength(200);
   const log = await app.runtime.repository.getCollection(reminderLogCollection).read(REMINDER_LOG_KEY);
   expect(Object.keys(log!.entries).length).toBeLessThan(100);

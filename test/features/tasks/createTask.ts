@@ -1,3 +1,4 @@
+import { createRecurrence, type Frequency, type Recurrence } from '@/features/tasks/recurrence';
 import type { Task } from '@/features/tasks/task';
 
 /** Converts a local time such as 2027-01-11T14:00 to a stored instant. */
@@ -20,4 +21,18 @@ export function createTask(fields: Partial<Task> = {}): Task {
     snooze: null,
     ...fields,
   };
+}
+
+/** `localTime` is the first due time. */
+export function createRepeatingTask(
+  frequency: Frequency,
+  localTime: string,
+  rule: Partial<Recurrence> = {},
+): Task {
+  const dueAt = toStoredInstant(localTime);
+  return createTask({
+    dueAt,
+    reminderLeadMin: 15,
+    recurrence: { ...createRecurrence(frequency, dueAt), ...rule },
+  });
 }
