@@ -70,8 +70,13 @@ module.exports = defineConfig([
         'error',
         { selector: "Literal[value='web']", message: 'Shipped code has no browser branch.' },
         {
-          selector: 'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
+          selector: 'MemberExpression[property.name=/^(toSorted|groupBy|throwIfAborted|fromAsync)$/]',
           message: 'Hermes does not implement this method in every supported release.',
+        },
+        {
+          selector:
+            "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+          message: 'Hermes implements only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
         },
       ],
     },

@@ -30,10 +30,13 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// iOS 26 goes back on a swipe from anywhere, which competes with sliders and the crop, zoom and page gestures.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactNode {
   const { onboarded } = useSettings();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
