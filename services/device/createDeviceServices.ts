@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createElement } from 'react';
 import type { Services } from '@/services/interfaces/Services';
 import { createDeviceFilePicker } from './createDeviceFilePicker';
 import { createDeviceFileSharer } from './createDeviceFileSharer';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     appLifecycle: deviceAppLifecycle,
     deviceLocale,
     dateTimePicker: deviceDateTimePicker,
-    PdfViewer: DevicePdfViewer,
+    // With inline requires, this wrapper defers react-native-pdf until a document is shown.
+    PdfViewer: (props) => createElement(DevicePdfViewer, props),
   };
 }
