@@ -12,6 +12,7 @@ import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { AppearanceProvider } from './AppearanceProvider';
 import { FailureScreen } from './FailureScreen';
 import { openRuntime, type LaunchResult } from './launchApp';
+import { RelaunchScreen } from './RelaunchScreen';
 import { RunningApp } from './RunningApp';
 
 interface AppProps {
@@ -26,14 +27,24 @@ export function App(props: AppProps): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <Launch key={launchCount} {...props} restartApp={() => setLaunchCount((count) => count + 1)} />
+          <Launch
+            key={launchCount}
+            {...props}
+            isRelaunch={launchCount > 0}
+            restartApp={() => setLaunchCount((count) => count + 1)}
+          />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-function Launch({ services, onLaunch, restartApp }: AppProps & { restartApp(): void }): ReactNode {
+interface LaunchProps extends AppProps {
+  isRelaunch: boolean;
+  restartApp(): void;
+}
+
+function Launch({ services, onLaunch, isRelaunch, restartApp }: LaunchProps): ReactNode {
   const [result, setResult] = useState<LaunchResult | { error: unknown }>();
   const launchApp = useEffectEvent(() => {
     const fonts = loadAsync({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
@@ -47,12 +58,12 @@ function Launch({ services, onLaunch, restartApp }: AppProps & { restartApp(): v
   }, []);
 
   // The splash screen is still showing.
-  if (!result) return null;
-  if ('runtime' in result) return <RunningApp {...result} onLaunch={onLaunch} />;
+  if (!result && !isRelaunch) return null;
+  if (result && 'runtime' in result) return <RunningApp {...result} onLaunch={onLaunch} />;
   const language = selectLanguage(services.deviceLocale.getLanguageCodes());
   return (
     <AppearanceProvider language={language} theme="system" deviceLocale={services.deviceLocale}>
-      <FailureScreen error={result.error} onRestart={restartApp} />
+      {result ? <FailureScreen error={result.error} onRestart={restartApp} /> : <RelaunchScreen />}
     </AppearanceProvider>
   );
 }

@@ -32,6 +32,13 @@ it('shows a toast when a feature fails to start', async () => {
   consoleError.mockRestore();
 });
 
+it('shows an activity indicator while it relaunches', async () => {
+  const app = await launchApp();
+  jest.spyOn(Repository, 'open').mockReturnValueOnce(new Promise(() => {}));
+  await act(async () => app.runtime.restartApp());
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
 it('returns to Home after a screen throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const app = await launchApp();
