@@ -14,8 +14,6 @@ const ES_MODULE_PACKAGES = [
   '@scure',
   '@hyzyla',
   '@libpdf',
-  'fast-png',
-  'iobuffer',
   'nanoid',
 ];
 
