@@ -21,6 +21,23 @@ defineScenes({
     await openTasks(app);
     await app.press('More options for Return library books');
   },
+  async 'tasks-repeating-menu'(app) {
+    await openTasks(app);
+    await app.press('More options for Pay electricity bill');
+  },
+  async 'task-editor-weekly'(app) {
+    await app.launch();
+    await app.navigate('TaskEditor');
+    await app.press('Tomorrow', 'radio');
+    await app.press('Weekly', 'radio');
+    await app.press('Friday', 'checkbox');
+  },
+  async 'task-editor-monthly'(app) {
+    await app.launch();
+    await app.navigate('TaskEditor');
+    await app.pickDateTime(/^Due date/, '2027-01-31');
+    await app.press('Monthly', 'radio');
+  },
   async 'task-editor-invalid'(app) {
     await app.launch();
     await app.navigate('TaskEditor');
