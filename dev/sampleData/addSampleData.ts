@@ -1,4 +1,5 @@
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { addApplicationSamples } from './addApplicationSamples';
 import { addGoalSamples } from './addGoalSamples';
 import { addInboxSamples } from './addInboxSamples';
 import { addJournalSamples } from './addJournalSamples';
@@ -11,6 +12,7 @@ export async function addSampleData(runtime: AppRuntime): Promise<void> {
   await addLibrarySamples(runtime);
   await addPlannerSamples(runtime);
   await addTaskSamples(runtime);
+  await addApplicationSamples(runtime);
   await addGoalSamples(runtime);
   await addJournalSamples(runtime);
   await addInboxSamples(runtime);

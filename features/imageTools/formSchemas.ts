@@ -29,10 +29,13 @@ function createNumberField(rule: NumberSchema, message: Message): Schema<number 
     .test({ name: 'rule', message, test: (value) => rule.isValidSync(value) });
 }
 
-const dimensionField = createNumberField(dimensionPx, createMessage('imageTools.errors.invalidDimension'));
+export const dimensionField = createNumberField(
+  dimensionPx,
+  createMessage('imageTools.errors.invalidDimension'),
+);
 const sizeField = createNumberField(sizeKb, SIZE_LIMIT_MESSAGE);
 
-const sizeLimitFields = {
+export const sizeLimitFields = {
   maxSizeKb: sizeField,
   minSizeKb: sizeField.test({
     name: 'belowMaximum',

@@ -195,8 +195,6 @@ export const tools = {
     locked: 'Needs a password',
     enterPassword: 'Enter the password of %{name}',
     pickFailed: 'Could not open the picker. Try again.',
-    cameraDenied: 'Dinpatra is not allowed to use the camera.',
-    openSettings: 'Settings',
   },
   sources: {
     title: 'Choose from',

@@ -196,8 +196,6 @@ export const tools: typeof english = {
     locked: 'पासवर्ड चाहिए',
     enterPassword: '%{name} का पासवर्ड डालें',
     pickFailed: 'फ़ाइल चुनने की स्क्रीन नहीं खुली। फिर कोशिश करें।',
-    cameraDenied: 'दिनपत्र को कैमरा इस्तेमाल करने की अनुमति नहीं है।',
-    openSettings: 'सेटिंग',
   },
   sources: {
     title: 'कहाँ से चुनें',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
@@ -8,8 +8,9 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
 import type { IconName } from '@/constants/icons';
 import { palette, spacing } from '@/constants/theme';
+import { createCameraStore } from '@/features/camera/cameraStore';
 import { LibraryPickerSheet } from '@/features/library/components/LibraryPickerSheet';
-import { useServices } from '@/hooks/useRuntime';
+import { useFeatureStore, useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MIME_TYPES } from '@/services/files/fileFormats';
 import type { PickedFile } from '@/services/interfaces/FilePicker';
@@ -37,32 +38,49 @@ const MIME_TYPES_BY_KIND: Record<FileKind, string[]> = {
 };
 
 interface FileSourceSheetProps {
-  kind: FileKind;
+  /** Both kinds when it is undefined. */
+  kind: FileKind | undefined;
   maxFileCount: number;
+  /** The names of photos from the camera are numbered on from here. */
+  existingFileCount: number;
   /** May receive no files, or more than `maxFileCount`: not every system picker takes a limit. */
   onPick(files: (PickedFile | InputSource)[]): void;
+  /** Receives the photos from the camera, which are deleted when it resolves. */
+  onCapture(files: PickedFile[]): Promise<void>;
   onClose(): void;
 }
 
-export function FileSourceSheet({ kind, maxFileCount, onPick, onClose }: FileSourceSheetProps): ReactNode {
+export function FileSourceSheet({
+  kind,
+  maxFileCount,
+  existingFileCount,
+  onPick,
+  onCapture,
+  onClose,
+}: FileSourceSheetProps): ReactNode {
   const { filePicker } = useServices();
+  const cameraStore = useFeatureStore(createCameraStore);
   const { t } = useTranslation();
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
 
-  async function pickFiles(source: FileSource): Promise<PickedFile[]> {
-    if (source === 'device')
-      return filePicker.pickDocuments({ mimeTypes: MIME_TYPES_BY_KIND[kind], maxFileCount });
+  function pickFiles(source: 'device' | 'gallery'): Promise<PickedFile[]> {
     if (source === 'gallery') return filePicker.pickGalleryImages({ maxFileCount });
-    const photos = await filePicker.capturePhoto();
-    if (photos !== 'permissionDenied') return photos;
-    const action = { label: t('tools.inputs.openSettings'), onPress: () => void Linking.openSettings() };
-    showToast({ tone: 'warning', message: t('tools.inputs.cameraDenied'), action });
-    return [];
+    const mimeTypes = kind ? MIME_TYPES_BY_KIND[kind] : Object.values(MIME_TYPES_BY_KIND).flat();
+    return filePicker.pickDocuments({ mimeTypes, maxFileCount });
+  }
+
+  function openCamera(): void {
+    void cameraStore.openCamera({
+      maxPageCount: maxFileCount,
+      getBaseName: (pageNumber) => t('camera.fileName', { pageNumber: existingFileCount + pageNumber }),
+      onFinish: onCapture,
+    });
   }
 
   function openSource(source: FileSource): void {
     if (source === 'library') return setIsLibraryOpen(true);
     onClose();
+    if (source === 'camera') return openCamera();
     pickFiles(source).then(onPick, () =>
       showToast({ tone: 'danger', message: t('tools.inputs.pickFailed') }),
     );
@@ -81,7 +99,7 @@ export function FileSourceSheet({ kind, maxFileCount, onPick, onClose }: FileSou
 
   return (
     <Sheet title={t('tools.sources.title')} onClose={onClose}>
-      {SOURCES_BY_KIND[kind].map((source) => (
+      {SOURCES_BY_KIND[kind ?? 'image'].map((source) => (
         <TouchableCard
           key={source}
           label={t(`tools.sources.${source}.title`)}

@@ -11,7 +11,9 @@ export function InputSheets({ files }: { files: InputFiles }): ReactNode {
       <FileSourceSheet
         kind={files.kind}
         maxFileCount={files.getRemainingCount()}
+        existingFileCount={files.inputs.length}
         onPick={files.addFiles}
+        onCapture={files.addCapturedFiles}
         onClose={files.closeSourceSheet}
       />
     );

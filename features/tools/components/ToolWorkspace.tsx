@@ -55,7 +55,7 @@ export function ToolWorkspace({
   const { inputs, isLoading } = files;
   // An arrangement of files takes effort, and a photo from the camera exists nowhere else.
   const { discardDialog } = useUnsavedChangesGuard(
-    tool.inputMode === 'combined' && inputs.length > 1 && !run.job,
+    (files.hasCapturedInput || (tool.inputMode === 'combined' && inputs.length > 1)) && !run.job,
   );
   const isEmpty = inputs.length === 0 && !isLoading;
   const isSingle = tool.maxInputCount === 1;

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { detectFileFormat, getFileKind } from '@/services/files/fileFormats';
 import type { PickedFile } from '@/services/interfaces/FilePicker';
+import type { FilePath } from '@/services/interfaces/FileStore';
 import { classifyError } from '@/services/jobs/classifyError';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import type { FileKind } from '@/services/tools/ToolDefinition';
@@ -29,7 +31,12 @@ export interface InputList {
   clearInputs(): void;
 }
 
-export function createInputList(runtime: AppRuntime, kind: FileKind, maxFileCount: number): InputList {
+/** Without `kind`, the list takes PDFs and images alike. */
+export function createInputList(
+  runtime: AppRuntime,
+  kind: FileKind | undefined,
+  maxFileCount: number,
+): InputList {
   const { services } = runtime;
   const inputCopies = runtime.getStore(createInputCopyStore);
   const store = createStore<InputListState>(() => ({ inputs: [], pendingCount: 0 }));
@@ -50,11 +57,18 @@ export function createInputList(runtime: AppRuntime, kind: FileKind, maxFileCoun
     return maxFileCount === 1 ? 1 : maxFileCount - getInputs().length - pendingIds.size;
   }
 
+  /** An unknown signature counts as an image, whose inspection then refuses it as unsupported. */
+  function detectKind(path: FilePath): FileKind {
+    const { fileStore } = services;
+    const format = fileStore.getFileSize(path) ? detectFileFormat(fileStore, path) : null;
+    return format ? getFileKind(format) : 'image';
+  }
+
   async function loadInput(id: string, file: PickedFile | InputSource): Promise<InputFile> {
-    const input = { id, kind, name: file.name, path: '', sizeBytes: 0 };
+    const input = { id, kind: kind ?? 'image', name: file.name, path: '', sizeBytes: 0 };
     try {
       const path = 'uri' in file ? await inputCopies.importCopy(file, id) : file.path;
-      return await inspectInput(services, { ...input, path });
+      return await inspectInput(services, { ...input, path, kind: kind ?? detectKind(path) });
     } catch (error) {
       return { ...input, failure: classifyError(error, services.fileStore) };
     }

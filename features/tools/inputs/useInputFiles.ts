@@ -10,20 +10,26 @@ import { createInputList, type InputList } from './createInputList';
 import { isInputLocked, toInputSource, type InputFile, type InputSource } from './InputFile';
 
 export interface InputFilesOptions {
-  kind: FileKind;
+  /** Both kinds when it is left out. */
+  kind?: FileKind;
   maxFileCount: number;
   /** Library files to start with. */
   initialFileIds?: string[];
   initialSources?: InputSource[];
   /** False when the screen has a password field of its own. */
   promptsForPasswords?: boolean;
+  /** True to start with the source sheet open. */
+  opensSourceSheet?: boolean;
 }
 
 export interface InputFiles extends Omit<InputList, 'store'> {
-  kind: FileKind;
+  kind: FileKind | undefined;
   inputs: InputFile[];
   pendingCount: number;
   isLoading: boolean;
+  /** Like `addFiles`, for photos from the camera, which exist nowhere else. */
+  addCapturedFiles(files: PickedFile[]): Promise<void>;
+  hasCapturedInput: boolean;
   promptsForPasswords: boolean;
   isSourceSheetOpen: boolean;
   openSourceSheet(): void;
@@ -43,13 +49,15 @@ export function useInputFiles(options: InputFilesOptions): InputFiles {
     initialFileIds = [],
     initialSources = [],
     promptsForPasswords = true,
+    opensSourceSheet = false,
   } = options;
   const runtime = useRuntime();
   const { t } = useTranslation();
   const [list] = useState(() => createInputList(runtime, kind, maxFileCount));
   const { inputs, pendingCount } = useStore(list.store);
   const [isStarting, setIsStarting] = useState(initialFileIds.length + initialSources.length > 0);
-  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(opensSourceSheet);
+  const [capturedNames, setCapturedNames] = useState<string[]>([]);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
 
   function addFiles(files: (PickedFile | InputSource)[]): Promise<void> {
@@ -57,6 +65,11 @@ export function useInputFiles(options: InputFilesOptions): InputFiles {
       showToast({ tone: 'warning', message: t('tools.inputs.tooMany', { count: maxFileCount }) });
     }
     return list.addFiles(files);
+  }
+
+  function addCapturedFiles(files: PickedFile[]): Promise<void> {
+    setCapturedNames((names) => [...names, ...files.map(({ name }) => name)]);
+    return addFiles(files);
   }
 
   const addInitialFiles = useEffectEvent(async (signal: AbortSignal) => {
@@ -86,6 +99,8 @@ export function useInputFiles(options: InputFilesOptions): InputFiles {
     pendingCount,
     isLoading,
     addFiles,
+    addCapturedFiles,
+    hasCapturedInput: inputs.some(({ name }) => capturedNames.includes(name)),
     promptsForPasswords,
     isSourceSheetOpen,
     openSourceSheet: () => setIsSourceSheetOpen(true),
