@@ -1,4 +1,5 @@
 import { showUndoToast } from '@/components/showUndoToast';
+import { createStudyPlanStore } from '@/features/studyPlan/studyPlanStore';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
@@ -25,6 +26,7 @@ interface GoalActions {
 export function useGoalActions(goal: Goal): GoalActions {
   const goalStore = useFeatureStore(createGoalStore);
   const checkInStore = useFeatureStore(createCheckInStore);
+  const { deletePlan } = useFeatureStore(createStudyPlanStore);
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const today = useToday();
@@ -73,7 +75,8 @@ export function useGoalActions(goal: Goal): GoalActions {
         showUndoToast(t, 'goals.toasts.archived', () => goalStore.updateGoal(goalId, { archived: false }));
     },
     async deleteGoal() {
-      showUndoToast(t, 'goals.toasts.deleted', await goalStore.deleteGoal(goalId));
+      if (goal.isStudyPlan) showUndoToast(t, 'studyPlan.deleted', await deletePlan(goalId));
+      else showUndoToast(t, 'goals.toasts.deleted', await goalStore.deleteGoal(goalId));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import { ACTIVITY_ICONS } from '@/constants/activities';
+import { fileIdsSchema } from '@/features/attachments/attachment';
 import { MINUTES_PER_DAY } from '@/utils/calendarDate';
 import { calendarDateSchema, instantSchema } from '@/utils/fieldSchemas';
 
@@ -55,8 +56,7 @@ const blockSchema = blockOutlineSchema.shape({
   doneAt: instantSchema.nullable().default(null),
   templateId: string().nullable().default(null),
   items: array(checklistItemSchema).max(MAX_ITEMS_PER_BLOCK).required(),
-  /** The attached Library files. An id can outlive its file. */
-  fileIds: array(string().required()).default([]),
+  fileIds: fileIdsSchema,
   /** The pages that the block covers, when a study plan created it. */
   study: studyPagesSchema.nullable().default(null),
 });

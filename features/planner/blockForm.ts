@@ -7,7 +7,9 @@ import { MAX_ITEM_LENGTH, MAX_TITLE_LENGTH, type Block, type BlockOutline, type 
 import { createBlock, getBlockOutline, withItems, type ItemDraft } from './blockRules';
 import type { BlockEdit } from './plannerStore';
 
-export interface BlockFormValues extends BlockOutline {
+export const DURATION_SHORTCUTS_MIN = [15, 30, 45, 60, 90, 120];
+
+export interface BlockFormValues extends BlockOutline, Pick<Block, 'fileIds' | 'study'> {
   date: CalendarDate;
   items: ItemDraft[];
   /** The user accepted that an end before the start means the next day. */
@@ -52,12 +54,15 @@ export function getNewFormValues(date: CalendarDate, range: TimeRange): BlockFor
     mode: 'manual',
     reminderLeadMin: null,
     items: [],
+    fileIds: [],
+    study: null,
     isSplit: false,
   };
 }
 
 export function getStoredFormValues(block: Block): BlockFormValues {
-  return { ...getBlockOutline(block), date: block.date, items: block.items, isSplit: false };
+  const { date, items, fileIds, study } = block;
+  return { ...getBlockOutline(block), date, items, fileIds, study, isSplit: false };
 }
 
 export function crossesMidnight({ startMin, endMin }: TimeRange): boolean {
@@ -88,7 +93,7 @@ export function getActivityValues(key: ActivityKey, t: Translate): Partial<Block
  * come from `storedBlock`, because a focus session can change them while the editor is open.
  */
 export function buildBlocks(values: BlockFormValues, storedBlock: Block | undefined, now: Date): BlockEdit {
-  const { date } = values;
+  const { date, fileIds } = values;
   const isSplit = crossesMidnight(values);
   const outline = getBlockOutline({
     ...values,
@@ -99,7 +104,11 @@ export function buildBlocks(values: BlockFormValues, storedBlock: Block | undefi
   const items = (values.mode === 'checklist' ? values.items : [])
     .map((item) => ({ ...item, text: item.text.trim(), checked: checkedIds.has(item.id) }))
     .filter((item) => item.text !== '');
-  const block = withItems({ ...(storedBlock ?? createBlock(date, outline)), ...outline, date }, items, now);
+  const block = withItems(
+    { ...(storedBlock ?? createBlock(date, outline)), ...outline, date, fileIds },
+    items,
+    now,
+  );
   if (!isSplit) return { block };
   const nextDayOutline: BlockOutline = {
     ...outline,
@@ -108,5 +117,5 @@ export function buildBlocks(values: BlockFormValues, storedBlock: Block | undefi
     mode: 'manual',
     reminderLeadMin: null,
   };
-  return { block, nextDayBlock: createBlock(addCalendarDays(date, 1), nextDayOutline) };
+  return { block, nextDayBlock: { ...createBlock(addCalendarDays(date, 1), nextDayOutline), fileIds } };
 }

@@ -1,6 +1,6 @@
 import type { Translation } from '@/hooks/useTranslation';
 import { plannerPresets } from '@/locales/en/plannerPresets';
-import type { Translate } from '@/locales/translate';
+import { createMessage, type Message, type Translate } from '@/locales/translate';
 import { STUDY_TITLE_KEY, type Block, type ChecklistItem, type PageRange, type TimeRange } from './block';
 import { formatPercent, type Completion } from './completion';
 
@@ -8,18 +8,32 @@ function isKeyOf<Table extends object>(table: Table, key: string | null): key is
   return key !== null && Object.keys(table).includes(key);
 }
 
-/** Returns text such as "Pages 41–58". */
-export function formatPageRange({ firstPage, lastPage }: PageRange, t: Translate): string {
-  return t(firstPage === lastPage ? 'studyPlan.page' : 'studyPlan.pages', { firstPage, lastPage });
+function getPageRangeMessage({ firstPage, lastPage }: PageRange): Message {
+  return createMessage(firstPage === lastPage ? 'studyPlan.page' : 'studyPlan.pages', {
+    firstPage,
+    lastPage,
+  });
 }
 
-/** Returns the title in the current language when it is a preset or a page range, otherwise as the user typed it. */
-export function getBlockTitle(
-  { title, titleKey, study }: Pick<Block, 'title' | 'titleKey'> & Partial<Pick<Block, 'study'>>,
-  t: Translate,
-): string {
-  if (study && titleKey === STUDY_TITLE_KEY) return formatPageRange(study, t);
-  return isKeyOf(plannerPresets.activities, titleKey) ? t(`planner.presets.activities.${titleKey}`) : title;
+/** Returns text such as "Pages 41–58". */
+export function formatPageRange(range: PageRange, t: Translate): string {
+  const { key, values } = getPageRangeMessage(range);
+  return t(key, values);
+}
+
+type TitleFields = Pick<Block, 'title' | 'titleKey'> & Partial<Pick<Block, 'study'>>;
+
+/** A preset or a page range follows the language. Any other title stays as the user typed it. */
+export function getBlockTitleMessage({ title, titleKey, study }: TitleFields): Message {
+  if (study && titleKey === STUDY_TITLE_KEY) return getPageRangeMessage(study);
+  if (isKeyOf(plannerPresets.activities, titleKey))
+    return createMessage(`planner.presets.activities.${titleKey}`);
+  return createMessage('reminders.messages.text', { text: title });
+}
+
+export function getBlockTitle(block: TitleFields, t: Translate): string {
+  const { key, values } = getBlockTitleMessage(block);
+  return t(key, values);
 }
 
 export function getItemText(

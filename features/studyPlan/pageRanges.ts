@@ -32,3 +32,8 @@ export function listUnreadPages(range: PageRange, checkIns: readonly GoalCheckIn
   );
   return excludePages(listPages(range), readRanges);
 }
+
+/** Returns the page that was read last when it is within the range, otherwise the range's first page. */
+export function getStartPage({ firstPage, lastPage }: PageRange, lastReadPage = firstPage): number {
+  return firstPage <= lastReadPage && lastReadPage <= lastPage ? lastReadPage : firstPage;
+}

@@ -1,9 +1,9 @@
 import { array, number, object, string, type InferType } from 'yup';
-import { MINUTES_PER_DAY } from '@/utils/calendarDate';
+import { addCalendarDays, MINUTES_PER_DAY, type CalendarDate } from '@/utils/calendarDate';
 import { calendarDateSchema } from '@/utils/fieldSchemas';
 
 /** The most days from today to a plan's finish date. */
-export const MAX_PLAN_DAY_COUNT = 366;
+const MAX_PLAN_DAY_COUNT = 366;
 
 const studyPlanSchema = object({
   goalId: string().required(),
@@ -27,3 +27,10 @@ export type StudyPlanDraft = Omit<StudyPlan, 'goalId' | 'blockDates'>;
 
 /** Keyed by `goalId`. The goal's check-ins say which pages have been read. */
 export const studyPlanCollection = { name: 'studyPlan', schema: studyPlanSchema };
+
+export function getFinishDateLimits(today: CalendarDate): {
+  minimumDate: CalendarDate;
+  maximumDate: CalendarDate;
+} {
+  return { minimumDate: today, maximumDate: addCalendarDays(today, MAX_PLAN_DAY_COUNT) };
+}

@@ -1,9 +1,11 @@
 import { plannerPresets } from './plannerPresets';
+import { plannerRoutines } from './plannerRoutines';
 import { plannerTemplates } from './plannerTemplates';
 
 export const planner = {
   presets: plannerPresets,
   templates: plannerTemplates,
+  routines: plannerRoutines,
   blockCount: { one: '1 block', other: '%{count} blocks' },
   day: {
     progress: '%{doneCount} of %{blockCount} done · %{percent}',
@@ -19,7 +21,16 @@ export const planner = {
     startAgain: 'Start again',
     full: 'A day can hold up to %{count} blocks.',
   },
+  unfinished: {
+    count: { one: '1 block is not finished.', other: '%{count} blocks are not finished.' },
+    move: { today: 'Move to today', tomorrow: 'Move to tomorrow' },
+    moved: {
+      today: { one: 'Moved 1 block to today', other: 'Moved %{count} blocks to today' },
+      tomorrow: { one: 'Moved 1 block to tomorrow', other: 'Moved %{count} blocks to tomorrow' },
+    },
+  },
   block: {
+    openFiles: 'Open %{files}, attached to %{title}',
     timeRange: '%{start} to %{end}',
     overlaps: 'Overlaps',
     done: 'Done: %{title}',
@@ -49,6 +60,8 @@ export const planner = {
     split: 'Split at midnight',
     splitSummary: 'It will be saved as two blocks. The second ends at %{time} the next day.',
     overlapsWith: 'Overlaps with %{titles}',
+    reminder: 'Remind me',
+    atStart: 'At the start',
     icon: 'Icon',
     color: 'Colour',
     mode: 'Finish it with',

@@ -28,6 +28,7 @@ export const studyPlan = {
     created: 'Your plan is in the planner',
   },
   errors: {
+    invalid: 'Check the field marked in red.',
     page: 'Enter a page from 1 to %{pageCount}.',
     reversed: 'This cannot be before the first page.',
     weekdays: 'Choose at least one day.',
@@ -37,20 +38,17 @@ export const studyPlan = {
   },
   preview: {
     pace: { one: '1 page a day', other: 'About %{count} pages a day' },
-    summary: {
-      one: '%{pages} on 1 day · done by %{date}',
-      other: '%{pages} over %{count} days · done by %{date}',
-    },
+    summary: { one: '%{pages} on 1 day', other: '%{pages} over %{count} days' },
   },
   showAll: 'Show all',
   schedule: 'Schedule',
-  openAtPage: 'Open at page %{pageNumber}',
   fileDeleted: 'The PDF was deleted from the Library. You can still follow the plan.',
   missed: { one: '1 page was missed.', other: '%{count} pages were missed.' },
   missedBadge: 'Missed',
   replan: 'Replan',
   replanned: 'The remaining pages have new days',
-  changeDate: 'Finish by %{date}',
+  finishBy: 'Finish by %{date}',
+  changeDateHint: 'Change the date to replan',
   laterDate: {
     title: 'No study days are left',
     message: 'Pick a later finish date for the remaining pages.',

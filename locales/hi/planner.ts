@@ -1,10 +1,12 @@
 import { plannerPresets } from './plannerPresets';
+import { plannerRoutines } from './plannerRoutines';
 import { plannerTemplates } from './plannerTemplates';
 import type { planner as english } from '../en/planner';
 
 export const planner: typeof english = {
   presets: plannerPresets,
   templates: plannerTemplates,
+  routines: plannerRoutines,
   blockCount: { one: '1 ब्लॉक', other: '%{count} ब्लॉक' },
   day: {
     progress: '%{blockCount} में से %{doneCount} पूरे · %{percent}',
@@ -20,7 +22,16 @@ export const planner: typeof english = {
     startAgain: 'फिर से शुरू करें',
     full: 'एक दिन में ज़्यादा से ज़्यादा %{count} ब्लॉक हो सकते हैं।',
   },
+  unfinished: {
+    count: { one: '1 ब्लॉक अधूरा है।', other: '%{count} ब्लॉक अधूरे हैं।' },
+    move: { today: 'आज पर लाएँ', tomorrow: 'कल पर भेजें' },
+    moved: {
+      today: { one: '1 ब्लॉक आज पर आ गया', other: '%{count} ब्लॉक आज पर आ गए' },
+      tomorrow: { one: '1 ब्लॉक कल पर भेज दिया', other: '%{count} ब्लॉक कल पर भेज दिए' },
+    },
+  },
   block: {
+    openFiles: '%{title} से जुड़ी %{files} खोलें',
     timeRange: '%{start} से %{end} तक',
     overlaps: 'टकराव',
     done: 'पूरा: %{title}',
@@ -50,6 +61,8 @@ export const planner: typeof english = {
     split: 'आधी रात पर बाँटें',
     splitSummary: 'यह दो ब्लॉक में सेव होगा। दूसरा अगले दिन %{time} पर खत्म होगा।',
     overlapsWith: 'इसी समय ये भी हैं: %{titles}',
+    reminder: 'याद दिलाएँ',
+    atStart: 'शुरू होने पर',
     icon: 'आइकन',
     color: 'रंग',
     mode: 'पूरा करने का तरीका',

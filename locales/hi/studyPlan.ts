@@ -30,6 +30,7 @@ export const studyPlan: typeof english = {
     created: 'आपका प्लान प्लानर में जुड़ गया',
   },
   errors: {
+    invalid: 'लाल निशान वाली जगह जाँच लें।',
     page: '1 से %{pageCount} के बीच का पेज लिखें।',
     reversed: 'यह पहले पेज से पहले नहीं हो सकता।',
     weekdays: 'कम से कम एक दिन चुनें।',
@@ -43,13 +44,13 @@ export const studyPlan: typeof english = {
   },
   showAll: 'सभी देखें',
   schedule: 'समय-सारणी',
-  openAtPage: 'पेज %{pageNumber} पर खोलें',
   fileDeleted: 'PDF लाइब्रेरी से मिटा दी गई है। आप प्लान फिर भी जारी रख सकते हैं।',
   missed: { one: '1 पेज छूट गया।', other: '%{count} पेज छूट गए।' },
   missedBadge: 'छूट गया',
   replan: 'फिर से बाँटें',
   replanned: 'बचे हुए पेज नए दिनों में बाँट दिए गए',
-  changeDate: '%{date} तक पूरा करना है',
+  finishBy: '%{date} तक पूरा करना है',
+  changeDateHint: 'पेज फिर से बाँटने के लिए तारीख़ बदलें',
   laterDate: {
     title: 'पढ़ाई का कोई दिन नहीं बचा',
     message: 'बचे हुए पेजों के लिए आगे की तारीख़ चुनें।',

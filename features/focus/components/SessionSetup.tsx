@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { spacing } from '@/constants/theme';
 import type { Block } from '@/features/planner/block';
+import { BlockFiles } from '@/features/planner/components/BlockFiles';
 import { useNow } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -53,6 +54,7 @@ export function SessionSetup({ blocks, initialBlockId, onStart }: SessionSetupPr
           selectedBlock={block}
           onSelect={(selectedBlock) => setChoice({ blockId: selectedBlock?.id })}
         />
+        {block && <BlockFiles block={block} />}
         <View style={styles.length}>
           <Row style={styles.stepper}>
             <IconButton

@@ -44,7 +44,7 @@ function summarizeHabit({ t }: Translation, goal: Goal, today: CalendarDate): Su
 function summarizeTarget(translation: Translation, goal: Goal): Summary {
   const { t } = translation;
   const percent = getTargetPercent(goal);
-  const amount = formatAmount(translation, (goal.targetValue ?? 0) - goal.currentValue, goal.unit);
+  const amount = formatAmount(translation, (goal.targetValue ?? 0) - goal.currentValue, goal);
   return {
     progress: percent / 100,
     ringText: `${percent}%`,

@@ -40,7 +40,7 @@ export function TargetHistory({ goal, onDatePress }: TargetHistoryProps): ReactN
           <SectionTitle title={t('goals.monthCheckIns', { month: formatDate(month, 'month') })} />
           <RowGroup>
             {checkIns.map((checkIn) => {
-              const amount = formatAmount(translation, checkIn.amount, goal.unit);
+              const amount = formatAmount(translation, checkIn.amount, goal);
               const date = formatRelativeDate(checkIn.date, today);
               const removeButton = (
                 <IconButton

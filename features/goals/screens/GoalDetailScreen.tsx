@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import type { ScreenProps } from '@/constants/routes';
+import { StudyNowButton, StudyPlanDetails } from '@/features/studyPlan/components/StudyPlanDetails';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
@@ -22,6 +23,7 @@ import { GoalSummaryCard } from '../components/GoalSummaryCard';
 import { HabitHistory } from '../components/HabitHistory';
 import { TargetHistory } from '../components/TargetHistory';
 import type { Goal } from '../goal';
+import { formatGoalType } from '../goalAppearance';
 import { useGoalActions } from '../useGoalActions';
 import { useGoal } from '../useGoals';
 
@@ -35,7 +37,8 @@ export function GoalDetailScreen({ route }: ScreenProps<'GoalDetail'>): ReactNod
 }
 
 function GoalDetail({ goal }: { goal: Goal }): ReactNode {
-  const { t, formatTime } = useTranslation();
+  const translation = useTranslation();
+  const { t, formatTime } = translation;
   const navigation = useAppNavigation();
   const today = useToday();
   const { setArchived, deleteGoal } = useGoalActions(goal);
@@ -51,7 +54,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
 
   return (
     <Screen
-      title={t(`goals.types.${goal.type}`)}
+      title={formatGoalType(translation, goal)}
       actions={[
         { icon: 'pencil-outline', label: t('goals.editGoal'), onPress: openEditor },
         { icon: 'dots-vertical', label: t('common.more'), onPress: () => setIsMenuOpen(true) },
@@ -62,11 +65,14 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
         {goal.archived && <Notice tone="neutral" icon="archive-outline" message={t('goals.archivedNote')} />}
         <GoalSummaryCard goal={goal} />
         {goal.type === 'habit' && <HabitHistory goal={goal} />}
-        {goal.type === 'target' && <TargetHistory goal={goal} onDatePress={setProgressDate} />}
+        {goal.isStudyPlan && <StudyPlanDetails goal={goal} />}
+        {goal.type === 'target' && !goal.isStudyPlan && (
+          <TargetHistory goal={goal} onDatePress={setProgressDate} />
+        )}
         {goal.type === 'milestone' && isOpen && goal.dueDate && (
           <DueDateCalendar key={getMonthStart(goal.dueDate)} goal={goal} dueDate={goal.dueDate} />
         )}
-        {isOpen && (
+        {isOpen && !goal.isStudyPlan && (
           <RowGroup>
             <ListRow
               title={
@@ -121,6 +127,16 @@ function MainAction({ goal, onAddProgress }: { goal: Goal; onAddProgress(): void
     return (
       <Button icon="archive-arrow-up-outline" label={t('goals.restore')} onPress={() => setArchived(false)} />
     );
+  if (goal.isStudyPlan && goal.achieved)
+    return (
+      <Button
+        variant="secondary"
+        icon="archive-outline"
+        label={t('goals.archive')}
+        onPress={() => setArchived(true)}
+      />
+    );
+  if (goal.isStudyPlan) return <StudyNowButton goalId={goal.id} />;
   if (goal.type === 'habit') return <CheckInButton goal={goal} variant="primary" />;
   if (goal.type === 'target')
     return <Button variant={variant} icon="plus" label={t('goals.addProgress')} onPress={onAddProgress} />;

@@ -70,7 +70,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
           error={errors.title}
           onChangeText={(title) => setValues({ title })}
         />
-        {values.type === 'target' && (
+        {values.type === 'target' && !goal?.isStudyPlan && (
           <Row gap="sm" style={styles.fields}>
             <TextField
               label={t('goals.fields.targetValue')}

@@ -9,6 +9,7 @@ import { ScrollContent, useContentPadding } from '@/components/ScrollContent';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import type { PlannerSectionProps } from '@/constants/routes';
 import { spacing } from '@/constants/theme';
+import { StudyPlanRow } from '@/features/studyPlan/components/StudyPlanRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { GoalCard } from '../components/GoalCard';
@@ -49,7 +50,7 @@ function CurrentGoals(): ReactNode {
   const openEditor = (): void => navigation.navigate('GoalEditor');
   return (
     <>
-      <GoalList goals={goals} isLoading={active.isLoading || achieved.isLoading}>
+      <GoalList goals={goals} isLoading={active.isLoading || achieved.isLoading} footer={<StudyPlanRow />}>
         <EmptyState
           icon="fire"
           title={t('goals.empty.title')}
@@ -79,15 +80,23 @@ function ArchivedGoals({ onClose }: { onClose(): void }): ReactNode {
 interface GoalListProps {
   goals: Goal[];
   isLoading: boolean;
+  /** Follows the goals or the empty state. */
+  footer?: ReactNode;
   /** The empty state. */
   children: ReactNode;
 }
 
-function GoalList({ goals, isLoading, children }: GoalListProps): ReactNode {
+function GoalList({ goals, isLoading, footer, children }: GoalListProps): ReactNode {
   const { t } = useTranslation();
   const padding = useContentPadding({ hasFloatingButton: true });
   const [selectedTerm, setSelectedTerm] = useState<Goal['term'] | null>(null);
-  if (goals.length === 0) return <ScrollContent>{isLoading ? <SkeletonRows /> : children}</ScrollContent>;
+  if (goals.length === 0)
+    return (
+      <ScrollContent>
+        {isLoading ? <SkeletonRows /> : children}
+        {footer}
+      </ScrollContent>
+    );
   // The filter is offered only while both terms have goals, so it never yields an empty list.
   const hasBothTerms = new Set(goals.map(({ term }) => term)).size > 1;
   const shownGoals = hasBothTerms && selectedTerm ? goals.filter(({ term }) => term === selectedTerm) : goals;
@@ -111,6 +120,7 @@ function GoalList({ goals, isLoading, children }: GoalListProps): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       ListHeaderComponent={hasBothTerms ? termFilter : null}
+      ListFooterComponent={<>{footer}</>}
       renderItem={({ item: goal }) => (
         <View style={styles.item}>
           <GoalCard goal={goal} />

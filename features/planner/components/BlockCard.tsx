@@ -6,6 +6,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
+import { useAttachedEntries } from '@/features/attachments/useAttachments';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,13 +17,14 @@ import { canBeDone } from '../blockRules';
 import { describeTimeRange, getBlockTitle } from '../blockText';
 import { createPlannerStore } from '../plannerStore';
 import { useBlockActions } from '../useBlockActions';
+import { AttachmentButton } from './AttachmentButton';
 import { ChecklistButton } from './ChecklistButton';
 
 export const MIN_BLOCK_HEIGHT = 56;
 const VERTICAL_GAP = 3;
 const ICON_SIZE = 32;
-// The checklist button's own padding takes the place of the text's bottom padding.
-const CHECKLIST_OVERLAP = 12;
+// A pill's own padding takes the place of the text's bottom padding.
+const PILL_OVERLAP = 12;
 
 interface BlockCardProps {
   block: Block;
@@ -50,6 +52,8 @@ export function BlockCard({
   const [contentHeight, setContentHeight] = useState(MIN_BLOCK_HEIGHT);
   const title = getBlockTitle(block, t);
   const hasChecklist = block.mode === 'checklist';
+  const hasFiles = useAttachedEntries(block.fileIds).length > 0;
+  const hasPills = hasChecklist || hasFiles;
   const labelParts = [
     title,
     describeTimeRange(block, translation),
@@ -87,10 +91,7 @@ export function BlockCard({
           />
         )}
         <View style={[styles.surface, surfaceStyle]} />
-        <View
-          onLayout={measureContent}
-          style={[styles.content, hasChecklist && styles.contentAboveChecklist]}
-        >
+        <View onLayout={measureContent} style={[styles.content, hasPills && styles.contentAbovePills]}>
           {isOverlapping ? <NarrowContent block={block} /> : <WideContent block={block} />}
         </View>
       </Touchable>
@@ -105,15 +106,12 @@ export function BlockCard({
           />
         </View>
       )}
-      {hasChecklist && (
+      {hasPills && (
         <View
-          style={[
-            styles.checklist,
-            { top: contentHeight - MIN_TOUCH_SIZE },
-            !isOverlapping && styles.belowTitle,
-          ]}
+          style={[styles.pills, { top: contentHeight - MIN_TOUCH_SIZE }, !isOverlapping && styles.belowTitle]}
         >
-          <ChecklistButton block={block} />
+          {hasChecklist && <ChecklistButton block={block} />}
+          {hasFiles && <AttachmentButton block={block} />}
         </View>
       )}
     </View>
@@ -171,11 +169,19 @@ const styles = StyleSheet.create({
   surface: { position: 'absolute', inset: 0, borderRadius: radius.md, borderWidth: 1.5 },
   // Absolute, so that its height is that of its text and not of the card.
   content: { position: 'absolute', top: 0, left: 0, right: 0, padding: spacing.sm, paddingBottom: 6 },
-  contentAboveChecklist: { paddingBottom: MIN_TOUCH_SIZE - CHECKLIST_OVERLAP },
+  contentAbovePills: { paddingBottom: MIN_TOUCH_SIZE - PILL_OVERLAP },
   wide: { flexDirection: 'row', gap: spacing.sm, paddingRight: MIN_TOUCH_SIZE - spacing.sm },
   texts: { flex: 1, marginTop: -2 },
   narrow: { alignItems: 'flex-start', gap: spacing.xs },
   check: { position: 'absolute', top: VERTICAL_GAP + 1, right: spacing.xs },
-  checklist: { position: 'absolute', left: spacing.sm, marginTop: VERTICAL_GAP + spacing.xs },
+  pills: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.md,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+    marginTop: VERTICAL_GAP + spacing.xs,
+  },
   belowTitle: { left: ICON_SIZE + 2 * spacing.sm },
 });

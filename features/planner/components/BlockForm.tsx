@@ -5,6 +5,8 @@ import { EditorScreen } from '@/components/EditorScreen';
 import { IconSquare } from '@/components/IconSquare';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
+import { AttachmentField } from '@/features/attachments/components/AttachmentField';
+import { StudyPlanRow } from '@/features/studyPlan/components/StudyPlanRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
 import { useFeatureStore, useServices } from '@/hooks/useRuntime';
@@ -18,6 +20,7 @@ import { useBlockActions } from '../useBlockActions';
 import { ActivityShortcuts } from './ActivityShortcuts';
 import { AppearanceFields } from './AppearanceFields';
 import { ChecklistFields } from './ChecklistFields';
+import { ReminderFields } from './ReminderFields';
 import { TimeFields } from './TimeFields';
 
 interface BlockFormProps {
@@ -90,6 +93,9 @@ export function BlockForm({ initialValues, storedBlock }: BlockFormProps): React
       )}
       <TimeFields {...fieldsProps} blockId={storedBlock?.id} />
       <ChecklistFields {...fieldsProps} />
+      <ReminderFields {...fieldsProps} />
+      <AttachmentField fileIds={values.fileIds} onChange={(fileIds) => setValues({ fileIds })} />
+      {values.study && <StudyPlanRow goalId={values.study.goalId} />}
       <AppearanceFields {...fieldsProps} />
     </EditorScreen>
   );

@@ -6,12 +6,18 @@ import { Notice } from '@/components/Notice';
 import { DateField, TimeField } from '@/components/PickerField';
 import { Row } from '@/components/Row';
 import { useTranslation } from '@/hooks/useTranslation';
-import { crossesMidnight, getDurationMin, moveStart, toEndMin, type BlockFieldsProps } from '../blockForm';
+import {
+  crossesMidnight,
+  DURATION_SHORTCUTS_MIN,
+  getDurationMin,
+  moveStart,
+  toEndMin,
+  type BlockFieldsProps,
+} from '../blockForm';
 import { rangesOverlap } from '../blockRules';
 import { getBlockTitle } from '../blockText';
 import { useBlocks } from '../useBlocks';
 
-const DURATION_SHORTCUTS_MIN = [15, 30, 45, 60, 90, 120];
 const MAX_LISTED_OVERLAP_COUNT = 3;
 
 export function TimeFields({

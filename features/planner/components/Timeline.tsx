@@ -20,9 +20,11 @@ interface TimelineProps {
   date: CalendarDate;
   blocks: Block[];
   onAddBlock(startMin: number): void;
+  /** Follows the last hour. */
+  footer: ReactNode;
 }
 
-export function Timeline({ date, blocks, onAddBlock }: TimelineProps): ReactNode {
+export function Timeline({ date, blocks, onAddBlock, footer }: TimelineProps): ReactNode {
   const { colors } = useTheme();
   const now = useNow('minute');
   const nowMin = toCalendarDate(now) === date ? getMinuteOfDay(now) : undefined;
@@ -68,6 +70,7 @@ export function Timeline({ date, blocks, onAddBlock }: TimelineProps): ReactNode
           ))}
         </View>
       </View>
+      {footer}
     </ScrollContent>
   );
 }

@@ -9,14 +9,9 @@ import { useRecordKeys } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { includesKey } from '@/services/storage/sortedKeys';
-import {
-  addCalendarDays,
-  getWeekday,
-  listCalendarDates,
-  WEEKDAYS,
-  type CalendarDate,
-} from '@/utils/calendarDate';
+import { addCalendarDays, WEEKDAYS, type CalendarDate } from '@/utils/calendarDate';
 import { blockDayCollection } from '../block';
+import { listWeekDates } from '../listWeekDates';
 
 const SWIPE_DISTANCE = 24;
 
@@ -31,7 +26,7 @@ export function WeekStrip({ date, onDateChange }: WeekStripProps): ReactNode {
   const { t, formatDate, language } = useTranslation();
   const today = useToday();
   const plannedDates = useRecordKeys(blockDayCollection);
-  const weekDates = listCalendarDates(addCalendarDays(date, -getWeekday(date)), WEEKDAYS.length);
+  const weekDates = listWeekDates(date);
   const swipe = Gesture.Pan()
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .runOnJS(true)

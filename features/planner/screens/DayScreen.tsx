@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import type { PlannerSectionProps } from '@/constants/routes';
 import { spacing } from '@/constants/theme';
+import { useFilledWeek } from '@/features/routines/useRoutines';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useCollection } from '@/hooks/useRecords';
@@ -17,8 +18,10 @@ import { blockDayCollection } from '../block';
 import { describeCompletion } from '../blockText';
 import { formatPercent, getCompletion } from '../completion';
 import { Timeline } from '../components/Timeline';
+import { UnfinishedNotice } from '../components/UnfinishedNotice';
 import { WeekStrip } from '../components/WeekStrip';
 import { useBlocks } from '../useBlocks';
+import { useUnfinishedBlocks } from '../useUnfinishedBlocks';
 
 export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectionProps): ReactNode {
   const { t, formatRelativeDate } = useTranslation();
@@ -26,6 +29,8 @@ export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectio
   const today = useToday();
   const days = useCollection(blockDayCollection);
   const { blocks, isLoading, isUnreadable } = useBlocks(date);
+  const unfinished = useUnfinishedBlocks(date, blocks);
+  useFilledWeek(date);
   const [isPickingDate, setIsPickingDate] = useState(false);
   const isReady = !isLoading && !isUnreadable;
   const openTemplates = (): void => navigation.navigate('Templates', { date });
@@ -59,6 +64,7 @@ export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectio
             action={{ label: t('planner.day.applyTemplate'), onPress: openTemplates }}
           />
         )}
+        {unfinished?.isOverdue && <UnfinishedNotice {...unfinished} />}
       </View>
     </>
   );
@@ -72,7 +78,13 @@ export function DayScreen({ sectionSwitcher, date, onDateChange }: PlannerSectio
     >
       {isReady ? (
         <>
-          <Timeline key={date} date={date} blocks={blocks} onAddBlock={addBlock} />
+          <Timeline
+            key={date}
+            date={date}
+            blocks={blocks}
+            onAddBlock={addBlock}
+            footer={unfinished && !unfinished.isOverdue && <UnfinishedNotice {...unfinished} />}
+          />
           <FloatingButton label={t('planner.day.addBlock')} onPress={addBlock} />
         </>
       ) : (

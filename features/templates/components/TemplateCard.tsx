@@ -4,7 +4,7 @@ import { TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconSquare } from '@/components/IconSquare';
-import { ListRow } from '@/components/ListRow';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
 import type { IconName } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, palette, spacing } from '@/constants/theme';
 import { describeTimeRange } from '@/features/planner/blockText';
@@ -21,24 +21,26 @@ function describeTemplate({ blocks }: Template, translation: Translation): strin
   return `${translation.t('planner.blockCount', { count: blocks.length })} · ${describeTimeRange({ startMin, endMin }, translation)}`;
 }
 
-export function TemplateSummary({
-  template,
-  trailing,
-}: {
-  template: ListedTemplate;
-  trailing?: ReactNode;
-}): ReactNode {
+type TemplateRowProps = Pick<ListRowProps, 'trailing' | 'onPress'> & { template: ListedTemplate };
+
+export function TemplateRow({ template, ...rowProps }: TemplateRowProps): ReactNode {
   const translation = useTranslation();
-  const { name, icon = 'bookmark', color = palette.violet, blocks } = template;
+  const { name, icon = 'bookmark', color = palette.violet } = template;
+  return (
+    <ListRow
+      {...rowProps}
+      title={name}
+      subtitle={describeTemplate(template, translation)}
+      leading={<IconSquare icon={icon} accent={color} />}
+    />
+  );
+}
+
+export function TemplateSummary(props: TemplateRowProps): ReactNode {
   return (
     <View style={styles.summary}>
-      <ListRow
-        title={name}
-        subtitle={describeTemplate(template, translation)}
-        leading={<IconSquare icon={icon} accent={color} />}
-        trailing={trailing}
-      />
-      <DayStrip blocks={blocks} />
+      <TemplateRow {...props} />
+      <DayStrip blocks={props.template.blocks} />
     </View>
   );
 }

@@ -16,6 +16,7 @@ interface TemplatePreviewProps {
   /** The number of blocks that the day already has. */
   dayBlockCount: number;
   onApply(mode: ApplyMode): void;
+  onRepeat(): void;
   onClose(): void;
 }
 
@@ -24,6 +25,7 @@ export function TemplatePreview({
   template,
   dayBlockCount,
   onApply,
+  onRepeat,
   onClose,
 }: TemplatePreviewProps): ReactNode {
   const translation = useTranslation();
@@ -56,6 +58,12 @@ export function TemplatePreview({
       <Button
         label={t('planner.templates.apply')}
         onPress={() => (dayBlockCount > 0 ? setIsChoosingMode(true) : onApply('merge'))}
+      />
+      <Button
+        variant="secondary"
+        icon="calendar-sync-outline"
+        label={t('planner.routines.repeatWeekly')}
+        onPress={onRepeat}
       />
       <View>
         {template.blocks.map((block, index) => (

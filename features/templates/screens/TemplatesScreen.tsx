@@ -1,29 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { useContentPadding } from '@/components/ScrollContent';
-import { SectionTitle } from '@/components/SectionTitle';
-import { SkeletonRows } from '@/components/SkeletonRows';
 import { showToast } from '@/components/Toast';
 import type { ScreenProps } from '@/constants/routes';
-import { spacing } from '@/constants/theme';
 import { useBlockActions } from '@/features/planner/useBlockActions';
 import { useBlocks } from '@/features/planner/useBlocks';
-import { useRecordKeys, useRecords } from '@/hooks/useRecords';
+import { RoutineSheet } from '@/features/routines/components/RoutineSheet';
+import { useWeekTemplateIds } from '@/features/routines/useRoutines';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getBuiltInTemplates } from '../builtInTemplates';
-import { TemplateCard } from '../components/TemplateCard';
+import { TemplateList } from '../components/TemplateList';
 import { TemplateNameDialog } from '../components/TemplateNameDialog';
 import { TemplatePreview } from '../components/TemplatePreview';
-import { templateCollection, type Template } from '../template';
+import type { Template } from '../template';
 import { createTemplateStore, type ApplyMode } from '../templateStore';
+import { useTemplates } from '../useTemplates';
 
 interface Prompt {
-  kind: 'preview' | 'options' | 'rename' | 'saveDay';
+  kind: 'preview' | 'routine' | 'options' | 'rename' | 'saveDay';
   templateId?: string;
 }
 
@@ -33,11 +28,12 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
   const store = useFeatureStore(createTemplateStore);
   const { reportResult } = useBlockActions();
   const { blocks, isLoading: isDayLoading } = useBlocks(date);
-  const { records, isLoading } = useRecords(templateCollection, useRecordKeys(templateCollection));
+  const { templates, isLoading } = useTemplates();
+  const { templateIds: routineTemplateIds, isLoading: isWeekLoading } = useWeekTemplateIds();
   const [prompt, setPrompt] = useState<Prompt>();
-  const ownTemplates = [...records].sort((first, second) => first.name.localeCompare(second.name));
-  const templates = [...ownTemplates, ...getBuiltInTemplates(t)];
   const promptTemplate = templates.find(({ id }) => id === prompt?.templateId);
+  // A study block's pages belong to its one day.
+  const reusableBlocks = blocks.filter(({ study }) => study === null);
   const closePrompt = (): void => setPrompt(undefined);
 
   async function applyTemplate(template: Template, mode: ApplyMode): Promise<void> {
@@ -53,15 +49,18 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
   }
 
   async function saveDay(name: string): Promise<void> {
-    if (await store.saveAsTemplate(name, blocks))
+    if (await store.saveAsTemplate(name, reusableBlocks))
       showToast({ tone: 'success', message: t('planner.templates.saved', { name }) });
   }
 
   function deleteTemplate(template: Template): void {
+    const isRoutine = routineTemplateIds.includes(template.id);
     void store.deleteTemplate(template.id);
     showToast({
       icon: 'trash-can-outline',
-      message: t('planner.templates.deleted', { name: template.name }),
+      message: t(isRoutine ? 'planner.routines.templateDeleted' : 'planner.templates.deleted', {
+        name: template.name,
+      }),
       action: { label: t('common.undo'), onPress: () => void store.restoreTemplate(template) },
     });
   }
@@ -74,10 +73,12 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
           template={template}
           dayBlockCount={blocks.length}
           onApply={(mode) => void applyTemplate(template, mode)}
+          onRepeat={() => setPrompt({ kind: 'routine', templateId: id })}
           onClose={closePrompt}
         />
       );
     }
+    if (prompt?.kind === 'routine') return <RoutineSheet template={template} onClose={closePrompt} />;
     if (prompt?.kind === 'rename') {
       return (
         <TemplateNameDialog
@@ -114,7 +115,7 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
       title={t('planner.templates.title')}
       subtitle={formatDate(date, 'long')}
       footer={
-        blocks.length > 0 && (
+        reusableBlocks.length > 0 && (
           <Button
             variant="secondary"
             icon="bookmark-plus-outline"
@@ -124,7 +125,11 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
         )
       }
     >
-      <TemplateList templates={isLoading || isDayLoading ? [] : templates} onPrompt={setPrompt} />
+      <TemplateList
+        templates={isLoading || isDayLoading || isWeekLoading ? [] : templates}
+        onPress={(templateId) => setPrompt({ kind: 'preview', templateId })}
+        onOptionsPress={(templateId) => setPrompt({ kind: 'options', templateId })}
+      />
       {promptTemplate && renderPrompt(promptTemplate)}
       {prompt?.kind === 'saveDay' && (
         <TemplateNameDialog
@@ -136,41 +141,3 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
     </Screen>
   );
 }
-
-function TemplateList({
-  templates,
-  onPrompt,
-}: {
-  templates: Template[];
-  onPrompt(prompt: Prompt): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <FlashList
-      data={templates}
-      keyExtractor={(template) => template.id}
-      contentContainerStyle={useContentPadding()}
-      // Otherwise a template that is saved at the top would be added out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={<SkeletonRows />}
-      renderItem={({ item: template, index }) => (
-        <View style={styles.item}>
-          {template.builtIn !== templates[index - 1]?.builtIn && (
-            <SectionTitle
-              title={t(template.builtIn ? 'planner.templates.builtIn' : 'planner.templates.own')}
-            />
-          )}
-          <TemplateCard
-            template={template}
-            onPress={() => onPrompt({ kind: 'preview', templateId: template.id })}
-            onOptionsPress={() => onPrompt({ kind: 'options', templateId: template.id })}
-          />
-        </View>
-      )}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  item: { gap: spacing.md },
-});

@@ -1,0 +1,18 @@
+export const plannerRoutines = {
+  title: 'Routines',
+  subtitle: 'Days that fill themselves',
+  entryHint: 'Repeat a template every week',
+  emptyTitle: 'Plan your week once',
+  emptyMessage: 'Choose a template and its weekdays. Those days fill themselves from today on.',
+  add: 'Add routine',
+  chooseTemplate: 'Choose a template',
+  repeatWeekly: 'Repeat weekly',
+  repeatOn: 'Repeat on',
+  hint: 'Starts today. Days that you have changed stay as they are.',
+  replaces: 'This replaces %{names} on the days that they share.',
+  editNote: 'Editing or deleting a block changes only that day.',
+  remove: 'Remove routine',
+  saved: '%{name} repeats every week',
+  removed: '%{name} no longer repeats',
+  templateDeleted: 'Deleted %{name} and its routine',
+};
