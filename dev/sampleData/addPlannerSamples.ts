@@ -9,6 +9,7 @@ import { expandScheduleEntry } from '@/features/templates/builtInTemplates';
 import type { Translate } from '@/locales/translate';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import { addCalendarDays, toCalendarDate, toInstant, type CalendarDate } from '@/utils/calendarDate';
+import { addPlanSamples } from './addPlanSamples';
 
 const HISTORY_DAY_COUNT = 30;
 /** Repeats backwards from yesterday. Null is a day without a plan. */
@@ -69,4 +70,5 @@ export async function addPlannerSamples(runtime: AppRuntime): Promise<void> {
     if (day) await addDay(addCalendarDays(today, -1 - index), day.doneCount, day.focusMin);
   });
   await Promise.all([...pastDays, addDay(today, 3, 50)]);
+  await addPlanSamples(runtime, today);
 }

@@ -28,6 +28,9 @@ defineScenes({
   'day-empty': (app) => openPlanner(app),
   'day-full': pressFromDay(),
   'day-checklist': pressFromDay(/^Checklist of Revision/),
+  async 'day-unfinished'(app) {
+    await openPlanner(app, { hasSampleData: true, time: '2027-01-11T18:20:00' });
+  },
   async 'day-crowded'(app) {
     const blocks = [
       createTestBlock({ title: 'Medicine', icon: 'pill', startMin: 625, endMin: 630, done: true }),
@@ -62,6 +65,11 @@ defineScenes({
   async 'block-checklist'(app) {
     await pressFromDay(/^Revision, /, 'Reorder')(app);
     await app.page.getByRole('radio', { name: 'Grey' }).scrollIntoViewIfNeeded();
+  },
+  async 'block-reminder-and-files'(app) {
+    await pressFromDay(/^Revision, /)(app);
+    await app.press('Remind me', 'switch');
+    await app.page.getByRole('button', { name: /^Attach/ }).scrollIntoViewIfNeeded();
   },
   'block-icons': pressFromDay(/^Revision, /, /^Icon, /),
   async 'block-invalid'(app) {

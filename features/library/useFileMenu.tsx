@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { ToolPickerSheet } from '@/features/tools/components/ToolPickerSheet';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RenameDialog } from './components/RenameDialog';
@@ -22,6 +23,7 @@ interface FileMenu {
 /** The action sheet of one file, and the dialogs that it leads to. */
 export function useFileMenu(actions: FileActions, { onSelect, onDelete }: FileMenuOptions): FileMenu {
   const { fileStore } = useServices();
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const [menu, setMenu] = useState<{ file: LibraryFile; step: 'actions' | 'rename' | 'tools' }>();
   const closeMenu = (): void => setMenu(undefined);
@@ -41,6 +43,13 @@ export function useFileMenu(actions: FileActions, { onSelect, onDelete }: FileMe
         icon: 'wrench-outline',
         onPress: () => setMenu({ file, step: 'tools' }),
       },
+      file.kind === 'pdf'
+        ? {
+            label: t('studyPlan.make'),
+            icon: 'book-clock-outline',
+            onPress: () => navigation.navigate('StudyPlan', { fileId: file.id }),
+          }
+        : undefined,
       { label: t('common.share'), icon: 'share-variant-outline', onPress: () => actions.shareFiles([file]) },
       {
         label: t('library.actions.saveToDevice'),
