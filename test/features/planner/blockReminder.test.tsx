@@ -9,7 +9,7 @@ async function turnOnReminder(startMin: number) {
   const app = await launchApp({
     async seed(runtime) {
       await saveBlocks(runtime, [block]);
-      await runtime.getStore(createSettingsStore).updateSettings({ quietHoursEnabled: true });
+      await runtime.getStore(createSettingsStore).updateSettings({ isQuietHoursEnabled: true });
     },
   });
   await app.navigate('BlockEditor', { date: TODAY, blockId: block.id });
