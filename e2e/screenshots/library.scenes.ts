@@ -1,3 +1,4 @@
+import type { PreviewControls } from '@/dev/createPreviewControls';
 import { defineScenes } from '../support/defineScenes';
 import {
   deleteStoredFiles,
@@ -10,7 +11,10 @@ import {
 } from '../support/libraryControls';
 import type { PreviewApp } from '../support/PreviewApp';
 
+declare const preview: PreviewControls;
+
 const MARKSHEETS = 'Marksheets merged.pdf';
+const PHOTO = 'Sunrise at the hills.jpg';
 const STUDY_PLANS = ['Study plan draft.pdf', 'Study plan final.pdf'];
 
 async function selectPages(app: PreviewApp) {
@@ -53,6 +57,32 @@ defineScenes({
     await getFileRow(app, MARKSHEETS).click();
     await getFileRow(app, 'Bank statement.pdf').click();
   },
+  async 'library-zip-progress'(app) {
+    await openSampleLibrary(app);
+    await app.press('Select files');
+    await getFileRow(app, MARKSHEETS).click();
+    await getFileRow(app, PHOTO).click();
+    await app.page.evaluate(() => {
+      // The photo's reader never reaches its end, so the archive stays incomplete.
+      const { fileStore } = preview.services;
+      const { openReader } = fileStore;
+      const endlessReader = { sizeBytes: Infinity, readBytes: () => new Uint8Array(0), close() {} };
+      fileStore.openReader = (path) => (/^library.*jpg$/.test(path) ? endlessReader : openReader(path));
+    });
+    await app.press('Share');
+    await app.page.getByRole('progressbar').waitFor();
+  },
+  async 'library-repair'(app) {
+    await app.launch({ hasSampleData: true });
+    await app.page.evaluate(async (name) => {
+      await preview.runtime.repository.flush();
+      const key = Object.keys(localStorage).find((key) => key.endsWith(name))!;
+      localStorage.setItem(key, '{');
+    }, STUDY_PLANS[1]);
+    await app.restart();
+    await app.openTab('Library');
+    await app.getText('Repair').waitFor();
+  },
   async 'library-rename'(app) {
     await openSampleMenu(app, MARKSHEETS);
     await app.press('Rename');
@@ -75,7 +105,7 @@ defineScenes({
     await app.fillField('Page number', '9');
     await app.press('Go');
   },
-  'viewer-image': (app) => openSampleFile(app, 'Sunrise at the hills.jpg'),
+  'viewer-image': (app) => openSampleFile(app, PHOTO),
   async 'viewer-locked'(app) {
     await openSampleFile(app, 'Bank statement.pdf');
     await app.press('Cancel');
@@ -83,6 +113,15 @@ defineScenes({
   async 'viewer-missing'(app) {
     await openLibraryWithoutFiles(app);
     await getFileRow(app, MARKSHEETS).click();
+  },
+  async 'viewer-damaged'(app) {
+    await openSampleLibrary(app);
+    await app.page.evaluate(() => {
+      const { fileStore } = preview.services;
+      for (const name of fileStore.listNames('library')) fileStore.openWriter(`library/${name}`).close();
+    });
+    await getFileRow(app, MARKSHEETS).click();
+    await app.getText('Go back').waitFor();
   },
   async 'organizer-empty'(app) {
     await app.launch();

@@ -1,5 +1,6 @@
 import type { ToolId } from '@/constants/toolIds';
 import type { PreviewControls } from '@/dev/createPreviewControls';
+import { buildPdf } from '@/test/support/pdf/buildPdf';
 import {
   createCorruptPdfInput,
   createPdfInput,
@@ -13,6 +14,8 @@ import type { PreviewApp } from '../support/PreviewApp';
 import { openTool, setLowFreeSpace } from '../support/toolActions';
 
 declare const preview: PreviewControls;
+
+const SIGNED_FORM = '/AcroForm<</Fields[<</FT/Sig/V<</ByteRange[0 1 2 3]>>>>]>>';
 
 const createForm = () => createPdfInput('Application form.pdf', 12);
 const createMarksheet = () => createPdfInput('कक्षा 12 का अंकपत्र और प्रमाणपत्र 2026.pdf', 3);
@@ -33,6 +36,12 @@ async function failForSpace(app: PreviewApp) {
   await setLowFreeSpace(app);
   await app.press('Run');
   await app.getText('Retry').waitFor();
+}
+
+async function pickManyImages(app: PreviewApp) {
+  const { bytes } = await createPhotoInput('');
+  const photos = Array.from({ length: 29 }, (_, index) => ({ name: `Page ${index + 1}.jpg`, bytes }));
+  await launchTool(app, 'convertImagesToPdf', ...photos, { name: 'Page 30.jpg', bytes: bytes.slice(0, 40) });
 }
 
 async function searchHub(app: PreviewApp, query: string) {
@@ -100,6 +109,13 @@ defineScenes({
   'tool-pdf-to-images': (app) => launchTool(app, 'convertPdfToImages', createForm()),
   'tool-images-to-pdf': (app) =>
     launchTool(app, 'convertImagesToPdf', createPhotoInput('Front.jpg'), createPhotoInput('Back.jpg')),
+  'tool-many-images': pickManyImages,
+  async 'tool-many-images-sheet'(app) {
+    await pickManyImages(app);
+    await app.press('See all 30 files');
+  },
+  'tool-signed': (app) =>
+    launchTool(app, 'rotatePdf', { name: 'Offer letter.pdf', bytes: buildPdf({ catalog: SIGNED_FORM }) }),
   async 'tool-running'(app) {
     await launchTool(app, 'compressPdf', createForm(), createMarksheet(), createPdfInput('Notes.pdf'));
     await app.page.evaluate(() => {

@@ -2,7 +2,7 @@ import type { FilePath, FileStore } from '@/services/interfaces/FileStore';
 import { LIBRARY_DIRECTORY } from './libraryFile';
 
 /** Holds deleted files while Undo is offered. It is not under `cache/`, which the system may purge meanwhile. */
-export const TRASH_DIRECTORY: FilePath = 'trash';
+const TRASH_DIRECTORY: FilePath = 'trash';
 
 export function getTrashPath(libraryPath: FilePath): FilePath {
   return libraryPath.replace(LIBRARY_DIRECTORY, TRASH_DIRECTORY);

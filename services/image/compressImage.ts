@@ -42,7 +42,7 @@ async function compressByLevel(
     };
   }
   if (image.sizeBytes <= source.info.sizeBytes) return getToolOutput(image);
-  // A HEIC or AVIF is often smaller than its JPG, and no copy can take the JPG's place.
+  // A HEIC or AVIF is often smaller than its JPG, and a copy cannot replace the JPG.
   const range = { minSizeBytes: 0, maxSizeBytes: source.info.sizeBytes };
   const { reportProgress } = context;
   return getToolOutput(

@@ -2,7 +2,7 @@ import type { FileStore } from '@/services/interfaces/FileStore';
 import { JobError } from './JobError';
 
 /** Left free for the records and the system. Below it, a failed write is attributed to a full disk. */
-export const FREE_SPACE_MARGIN_BYTES = 16 * 1024 * 1024;
+const FREE_SPACE_MARGIN_BYTES = 16 * 1024 * 1024;
 
 export function hasFreeSpace(fileStore: FileStore, requiredBytes: number): boolean {
   const freeBytes = fileStore.getFreeBytes();

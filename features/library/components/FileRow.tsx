@@ -12,7 +12,7 @@ import type { LibraryFile } from '../libraryFile';
 import { useIsFileMissing } from '../useLibraryFiles';
 import { FileThumbnail } from './FileThumbnail';
 
-export const FILE_ROW_HEIGHT = 72;
+const FILE_ROW_HEIGHT = 72;
 
 export interface FileRowProps {
   file: LibraryFile;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { JobFooter } from '@/features/tools/components/JobFooter';
 import { ResultSheet } from '@/features/tools/components/ResultSheet';
+import { SignatureNotice } from '@/features/tools/components/SignatureNotice';
 import type { InputFile } from '@/features/tools/inputs/InputFile';
 import type { InputFiles } from '@/features/tools/inputs/useInputFiles';
 import { useJobRun } from '@/features/tools/jobs/useJobRun';
@@ -92,7 +92,7 @@ export function PageOrganizer({ files, input, pageCount }: PageOrganizerProps): 
         onSelectAll={() => setSelectedNumbers(pages.map(({ pageNumber }) => pageNumber))}
         onClear={() => setSelectedNumbers([])}
       >
-        {input.isSigned && <Notice tone="warning" message={t('tools.inputs.signed')} />}
+        <SignatureNotice inputs={[input]} />
       </SelectionSummary>
       <PageGrid
         source={input}

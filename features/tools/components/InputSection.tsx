@@ -12,6 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { ToolDefinition } from '@/services/tools/ToolDefinition';
 import { InputListSheet } from './InputListSheet';
 import { InputRow } from './InputRow';
+import { SignatureNotice } from './SignatureNotice';
 import type { InputFile } from '../inputs/InputFile';
 import type { InputFiles } from '../inputs/useInputFiles';
 import { findItem } from '../jobs/processingJob';
@@ -38,7 +39,6 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
   const failedCount = inputs.filter((input) => input.failure).length;
   const isOrdered = tool.inputMode === 'combined';
   const canReorder = isOrdered && inputs.length > 1;
-  const signedNames = inputs.filter((input) => input.isSigned).map((input) => input.name);
   const isBatch = job !== undefined && job.items.length > 1;
 
   // Each prop keeps its identity, so that adding a file does not render the other rows again.
@@ -100,13 +100,7 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
           onPress={files.openSourceSheet}
         />
       )}
-      {signedNames.length > 0 && tool.id !== 'convertPdfToImages' && (
-        <Notice
-          tone="warning"
-          icon="signature-freehand"
-          message={t('tools.inputs.signed', { names: signedNames.join(', ') })}
-        />
-      )}
+      {tool.id !== 'convertPdfToImages' && <SignatureNotice inputs={inputs} />}
     </>
   );
 }

@@ -62,7 +62,7 @@ interface JobFooterProps {
   onRetry?(): void;
 }
 
-/** The main button of a screen that runs jobs. It gives way to the progress, and to the reason of a failure. */
+/** The main button of a screen that runs jobs. The progress or the reason of a failure replaces it. */
 export function JobFooter({ run, label, isDisabled, onRun, onRetry }: JobFooterProps): ReactNode {
   const { colors } = useTheme();
   const translation = useTranslation();

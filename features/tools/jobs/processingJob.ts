@@ -13,7 +13,7 @@ import { instantSchema } from '@/utils/fieldSchemas';
 import type { ToolOptions } from '../forms/OptionsForm';
 import type { InputSource } from '../inputs/InputFile';
 
-export const MAX_JOB_COUNT = 20;
+const MAX_JOB_COUNT = 20;
 const JOB_STATES = ['queued', 'running', 'done', 'failed', 'cancelled'] as const;
 const PASSWORD_OPTION_NAME = /password/i;
 

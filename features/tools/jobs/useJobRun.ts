@@ -37,7 +37,7 @@ export function useJobPercent(jobId: string): number {
   return useStore(useFeatureStore(createJobStore).progressStore, (percents) => percents[jobId] ?? 0);
 }
 
-/** Runs jobs on a screen's input files. A job goes on when the screen closes. */
+/** Runs jobs on a screen's input files. A job continues when the screen closes. */
 export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun
   const [isResultClosed, setIsResultClosed] = useState(initialJob?.state === 'failed');
   const { record } = useRecord(jobCollection, jobId);
   // A second tap can arrive before the progress has replaced the button, and so before `isRunning` is true.
-  const isStartedRef = useRef(false);
+  const hasStartedJobRef = useRef(false);
   const isRunning = record !== undefined && isActive(record);
   const job =
     isRunning || files.inputs.some(({ path }) => record?.inputUris.includes(path)) ? record : undefined;
@@ -59,7 +59,7 @@ export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun
   }
 
   useEffect(() => {
-    if (!isRunning) isStartedRef.current = false;
+    if (!isRunning) hasStartedJobRef.current = false;
   }, [isRunning, record]);
 
   function selectUnfinishedInputs(): InputFile[] {
@@ -72,8 +72,8 @@ export function useJobRun(files: InputFiles, initialJob?: ProcessingJob): JobRun
   }
 
   function startJob(toolId: ToolId, options: object, inputs?: InputFile[]): void {
-    if (isStartedRef.current) return;
-    isStartedRef.current = true;
+    if (hasStartedJobRef.current) return;
+    hasStartedJobRef.current = true;
     const replacedJobId = record?.state === 'failed' ? record.id : undefined;
     const started = jobStore.startJob({
       toolId,

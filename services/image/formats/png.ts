@@ -1,4 +1,5 @@
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
+import { updateCrc32 } from '@/utils/updateCrc32';
 import { UPRIGHT_ORIENTATION, type ImageHeader } from '../ImageInfo';
 import {
   createCorruptImageError,
@@ -82,28 +83,13 @@ export function readPngHeader(source: ByteSource): PngHeader {
   };
 }
 
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bitIndex = 0; bitIndex < 8; bitIndex += 1) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
-
-function getCrc32(bytes: Uint8Array): number {
-  const table = CRC_TABLE;
-  let crc = -1;
-  for (let index = 0, length = bytes.length; index < length; index += 1) {
-    crc = (table[(crc ^ (bytes[index] ?? 0)) & 0xff] ?? 0) ^ (crc >>> 8);
-  }
-  return ~crc >>> 0;
-}
-
 export function createPngChunk(type: string, data: Uint8Array): Uint8Array {
   const chunk = new Uint8Array(data.length + PNG_CHUNK_OVERHEAD);
   const view = new DataView(chunk.buffer);
   view.setUint32(0, data.length);
   chunk.set(encodeLatin1(type), 4);
   chunk.set(data, 8);
-  view.setUint32(chunk.length - 4, getCrc32(chunk.subarray(4, -4)));
+  view.setUint32(chunk.length - 4, updateCrc32(chunk.subarray(4, -4)));
   return chunk;
 }
 

@@ -11,7 +11,7 @@ import {
 import { readExifOrientation } from './tiff';
 
 export const WEBP_FLAGS = { xmp: 0x04, exif: 0x08, alpha: 0x10 };
-export const RIFF_HEADER_LENGTH = 12;
+const RIFF_HEADER_LENGTH = 12;
 
 const CHUNK_HEADER_LENGTH = 8;
 const MAX_CHUNK_COUNT = 20_000;

@@ -9,6 +9,7 @@ import {
   createProtectedPdfBytes,
   listLibraryNames,
 } from '../../support/libraryFixtures';
+import { buildPdf } from '../../support/pdf/buildPdf';
 import { readPdf } from '../../support/pdf/readPdf';
 
 async function pickFile(bytes: Uint8Array) {
@@ -119,4 +120,9 @@ it('deletes the decrypted copy and its thumbnails when it closes', async () => {
   await waitForThumbnails(3);
   await app.press('Back');
   await waitFor(() => expect(app.services.fileStore.listNames(TEMPORARY_DIRECTORY)).toEqual([]));
+});
+
+it('names a signed file in the signature notice', async () => {
+  await pickFile(buildPdf({ catalog: '/AcroForm<</Fields[<</FT/Sig/V<</ByteRange[0 1 2 3]>>>>]>>' }));
+  expect(await screen.findByText(/^The digital signature of Notes\.pdf will not/)).toBeOnTheScreen();
 });
