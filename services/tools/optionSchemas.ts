@@ -104,8 +104,11 @@ export const metadataSchema = object({
 export const protectPdfSchema = object({
   newPassword: string()
     .required(PASSWORD_LENGTH_MESSAGE)
-    .min(MIN_PASSWORD_LENGTH, PASSWORD_LENGTH_MESSAGE)
-    .max(MAX_PASSWORD_LENGTH, PASSWORD_LENGTH_MESSAGE),
+    .test('length', PASSWORD_LENGTH_MESSAGE, (password = '') => {
+      // `min` and `max` would count an emoji as two characters.
+      const characterCount = Array.from(password).length;
+      return characterCount >= MIN_PASSWORD_LENGTH && characterCount <= MAX_PASSWORD_LENGTH;
+    }),
 });
 
 export const pdfToImagesSchema = object({

@@ -5,7 +5,7 @@ import { toName } from '../objects';
 import { getPages, type PdfPage } from '../pageTree';
 import type { PdfDocument } from '../PdfDocument';
 import { createCompressor, type CompressedFile, type Compressor } from './createCompressor';
-import { LEVEL_SETTINGS, SIZE_LIMIT_SETTINGS } from './imageSettings';
+import { LEVEL_SETTINGS, SIZE_LIMIT_SETTINGS, type ImageSettings } from './imageSettings';
 import { withPdfDocument } from '../reader/openPdfDocument';
 
 // The smaller of the two meanings of KB, so that the output passes a limit in either.
@@ -70,14 +70,20 @@ export function compressPdf(tool: ToolContext<CompressPdfOptions>): Promise<Tool
       return { path, format: 'pdf', pageCount: pages.length, isEncrypted, notice: 'alreadySmall' };
     }
 
-    if (maxSizeKb === undefined) {
+    async function compressOrCopy(settings: ImageSettings | null): Promise<ToolOutput> {
       const compressor = await createCompressor(tool, pdf, pages);
-      const file = await compressor.writeFile(LEVEL_SETTINGS[compressionLevel], tool.reportProgress);
-      return [file.sizeBytes < inputSizeBytes ? file.output : await copyInput()];
+      const file = await compressor.writeFile(settings, tool.reportProgress);
+      return file.sizeBytes < inputSizeBytes ? file.output : copyInput();
     }
 
+    if (maxSizeKb === undefined) return [await compressOrCopy(LEVEL_SETTINGS[compressionLevel])];
+
     const maxSizeBytes = Math.floor(maxSizeKb * BYTES_PER_KB);
-    if (inputSizeBytes <= maxSizeBytes) return [await copyInput()];
+    if (inputSizeBytes <= maxSizeBytes) {
+      // A copy would keep an encryption that needs no password, which upload forms often reject.
+      const hasOwnerPasswordOnly = pdf.isEncrypted && pdf.password === undefined;
+      return [await (hasOwnerPasswordOnly ? compressOrCopy(null) : copyInput())];
+    }
     const compressor = await createCompressor(tool, pdf, pages);
     let file = await searchSettings(tool, compressor, maxSizeBytes);
     if (file.sizeBytes > maxSizeBytes && removeProductionData(pdf, pages)) {

@@ -4,6 +4,8 @@ import { concatenateChunks } from './StreamBody';
 
 // Takes about 8 ms without a JIT.
 const STEP_LENGTH = 16 * 1024;
+// A hash table of 65,536 entries, twice the window. The default for a stream allocates 2 MB, even for a few bytes.
+const MEMORY_LEVEL = 4;
 
 /** Yields FlateDecode data in steps that are short enough to run between two checkpoints. */
 export function* deflateChunks(
@@ -11,7 +13,7 @@ export function* deflateChunks(
   level: ZlibOptions['level'],
 ): Generator<Uint8Array> {
   const outputs: Uint8Array[] = [];
-  const zlib = new Zlib({ level }, (output) => outputs.push(output));
+  const zlib = new Zlib({ level, mem: MEMORY_LEVEL }, (output) => outputs.push(output));
   for (const chunk of chunks) {
     for (let offset = 0; offset < chunk.length; offset += STEP_LENGTH) {
       zlib.push(chunk.subarray(offset, offset + STEP_LENGTH));

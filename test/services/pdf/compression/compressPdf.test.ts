@@ -9,6 +9,7 @@ import {
   setPageContent,
 } from '@/test/support/pdf/renderPdf';
 import { runPdfTool } from '@/test/support/pdf/runPdfTool';
+import { createProtectedPdfInput } from '@/test/support/toolInputs';
 import {
   asFlate,
   asJpeg,
@@ -170,6 +171,12 @@ describe('to a maximum size', () => {
   it('returns a copy of a file that already fits', async () => {
     const { notice, bytes } = await compress(scan, { maxSizeKb: 10_000 });
     expect([notice, bytes.equals(await scan)]).toEqual(['alreadySmall', true]);
+  });
+
+  it('removes an encryption that needs no password from a file that already fits', async () => {
+    const { bytes: input } = await createProtectedPdfInput('a.pdf', '');
+    const { bytes } = await getOutput('compressPdf', input, { maxSizeKb: 10_000 });
+    expect([Buffer.from(input).includes('/Encrypt'), bytes.includes('/Encrypt')]).toEqual([true, false]);
   });
 
   it('removes a print profile that alone exceeds the limit', async () => {

@@ -35,7 +35,7 @@ describe('protectPdf', () => {
     await expect(readPageTexts(await protect('1234'))).rejects.toThrow(/password/i);
   });
 
-  it.each(['1234', 'गुप्त-Pa55', ' two words ', '\u095bरूरी', 'क्\u200dष12', '🔒🔒', 'क'.repeat(32)])(
+  it.each(['1234', 'गुप्त-Pa55', ' two words ', '\u095bरूरी', 'क्\u200dष12', '🔒'.repeat(20), 'क'.repeat(32)])(
     'writes a file that PDFium opens with password=%s',
     async (password) => {
       expect(await readPageTexts(await protect(password), password)).toEqual(['Balance']);
