@@ -27,12 +27,14 @@ export function Field({
       </Text>
       {children}
       {note ? (
-        // The native Text ignores aria-live.
-        <View aria-live="polite" collapsable={false}>
-          <Text size="caption" role={error ? 'alert' : undefined} color={error ? 'danger' : 'textSecondary'}>
-            {note}
-          </Text>
-        </View>
+        <Text
+          size="caption"
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          color={error ? 'danger' : 'textSecondary'}
+        >
+          {note}
+        </Text>
       ) : null}
     </View>
   );

@@ -29,6 +29,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -37,6 +38,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // The native Text ignores aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? undefined : liveRegion}
       {...props}
       style={[fontStyle, { color: colors[color], textAlign: align }, style]}
     />
