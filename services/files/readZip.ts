@@ -1,6 +1,7 @@
 import { Inflate, strFromU8 } from 'fflate';
 import type { FileReader, FileWriter } from '@/services/interfaces/FileStore';
 import { JobError } from '@/services/jobs/JobError';
+import { DEFLATE_BLOCK_LENGTH } from './writeZip';
 
 // fflate's streaming reader finds the end of an entry by searching its data for a signature, which a stored
 // PDF can contain. So entries are located through the central directory here.
@@ -9,8 +10,8 @@ const DIRECTORY_RECORD = { signature: 0x02014b50, length: 46 };
 const LOCAL_HEADER_LENGTH = 30;
 const MAX_DIRECTORY_LENGTH = 16 * 1024 * 1024;
 const STORED_METHOD = 0;
-// Deflate expands at most 1,032 times, so one chunk inflates to at most 34 MB.
-const CHUNK_LENGTH = 32 * 1024;
+// Reading whole blocks of our own archives saves the inflater a copy. Any chunk inflates to at most 68 MB.
+const CHUNK_LENGTH = DEFLATE_BLOCK_LENGTH;
 
 export interface ZipDirectoryEntry {
   name: string;

@@ -8,6 +8,7 @@ import { updateCrc32 } from '@/utils/updateCrc32';
 // The largest multiple of 4 that a deflate block holds uncompressed.
 const CHUNK_LENGTH = 0xfffc;
 const BLOCK_HEADER_LENGTH = 5;
+export const DEFLATE_BLOCK_LENGTH = BLOCK_HEADER_LENGTH + CHUNK_LENGTH;
 const DEFLATE_METHOD = 8;
 // fflate does not write ZIP64. The margin below 4 GiB is for the headers.
 export const MAX_ZIP_CONTENT_BYTES = 4_200_000_000;
