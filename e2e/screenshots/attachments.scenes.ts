@@ -2,12 +2,13 @@ import { createScanInput } from '@/test/support/toolInputs';
 import { defineScenes } from '../support/defineScenes';
 import { deleteStoredFiles, getFileRow, openSampleLibrary, openSampleMenu } from '../support/libraryControls';
 import type { PreviewApp } from '../support/PreviewApp';
+import { scrollToTop } from '../support/scrollToTop';
 import { openTool } from '../support/toolActions';
 
 async function openSampleTask(app: PreviewApp) {
   await app.navigate('Tabs', { screen: 'Planner', params: { section: 'tasks' } });
   await app.press(/^Upload exam form/);
-  await app.getText('Attach more files').scrollIntoViewIfNeeded();
+  await scrollToTop(app, 'Signature.png');
 }
 
 defineScenes({
@@ -23,10 +24,10 @@ defineScenes({
     await deleteStoredFiles(app);
     await openSampleTask(app);
   },
-  async 'attachments-empty-library'(app) {
+  async 'attachments-none'(app) {
     await app.launch();
     await app.navigate('TaskEditor');
-    await app.press('Attach files');
+    await scrollToTop(app, 'Due date');
   },
   async 'attachments-delete-warning'(app) {
     await openSampleLibrary(app);

@@ -1,5 +1,6 @@
 import { defineScenes } from '../support/defineScenes';
 import type { PreviewApp } from '../support/PreviewApp';
+import { scrollToTop } from '../support/scrollToTop';
 
 async function openTasks(app: PreviewApp, hasSampleData = true) {
   await app.launch({ hasSampleData });
@@ -31,12 +32,14 @@ defineScenes({
     await app.press('Tomorrow', 'radio');
     await app.press('Weekly', 'radio');
     await app.press('Friday', 'checkbox');
+    await scrollToTop(app, 'Repeat');
   },
   async 'task-editor-monthly'(app) {
     await app.launch();
     await app.navigate('TaskEditor');
     await app.pickDateTime(/^Due date/, '2027-01-31');
     await app.press('Monthly', 'radio');
+    await scrollToTop(app, 'Repeat');
   },
   async 'task-editor-invalid'(app) {
     await app.launch();

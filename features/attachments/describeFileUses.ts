@@ -1,5 +1,5 @@
-import { palette } from '@/constants/theme';
 import type { IconName } from '@/constants/icons';
+import { palette } from '@/constants/theme';
 import { getBlockTitle } from '@/features/planner/blockText';
 import type { Translation } from '@/hooks/useTranslation';
 import type { CalendarDate } from '@/utils/calendarDate';

@@ -1,12 +1,12 @@
 import type { Block } from '@/features/planner/block';
-import { getBlockTitle } from '@/features/planner/blockText';
-import { createMessage, createTranslate, type Translate } from '@/locales/translate';
+import { getBlockTitleMessage } from '@/features/planner/blockText';
+import { createMessage } from '@/locales/translate';
 import { MS_PER_MINUTE, toClockTime, toInstant } from '@/utils/calendarDate';
 import type { Reminder } from './reminder';
 import type { ReminderSources } from './reminderSources';
 import { formatTargetRoute } from './targetRoute';
 
-function createBlockReminder(block: Block, leadMin: number, t: Translate): Reminder {
+function createBlockReminder(block: Block, leadMin: number): Reminder {
   const { id, date, startMin, title } = block;
   const startAt = toInstant(date, startMin);
   return {
@@ -20,19 +20,16 @@ function createBlockReminder(block: Block, leadMin: number, t: Translate): Remin
     route: formatTargetRoute({ type: 'day', date }),
     getContent: () => ({
       kind: 'reminder',
-      title: createMessage('reminders.messages.text', { text: getBlockTitle(block, t) }),
+      title: getBlockTitleMessage(block),
       body: [createMessage('reminders.messages.blockStart', { instant: startAt.toISOString() })],
     }),
   };
 }
 
-export function listBlockReminders({ blocksByDate, settings }: ReminderSources): Reminder[] {
-  const t = createTranslate(settings.language);
+export function listBlockReminders({ blocksByDate }: ReminderSources): Reminder[] {
   return [...blocksByDate.values()]
     .flat()
     .flatMap((block) =>
-      block.done || block.reminderLeadMin === null
-        ? []
-        : createBlockReminder(block, block.reminderLeadMin, t),
+      block.done || block.reminderLeadMin === null ? [] : createBlockReminder(block, block.reminderLeadMin),
     );
 }

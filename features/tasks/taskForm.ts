@@ -115,3 +115,11 @@ export function toTaskDraft(values: TaskFormValues): TaskDraft {
     reminderLeadMin: dueAt === null ? null : reminderLeadMin,
   };
 }
+
+/** Leaves out a schedule that was not edited, because a notification's Done can advance it while the editor is open. */
+export function getTaskChanges(initialValues: TaskFormValues, values: TaskFormValues): Partial<TaskDraft> {
+  const { dueAt, recurrence, ...otherFields } = toTaskDraft(values);
+  const isScheduleEdited =
+    values.dueAt !== initialValues.dueAt || values.recurrence !== initialValues.recurrence;
+  return isScheduleEdited ? { ...otherFields, dueAt, recurrence } : otherFields;
+}

@@ -1,6 +1,7 @@
 export const attachments = {
   attach: 'Attach files',
   attachMore: 'Attach more files',
+  fromPhone: 'From phone',
   remove: 'Remove %{name}',
   limit: 'You can attach up to %{count} files.',
   deleted: {
@@ -11,8 +12,8 @@ export const attachments = {
   uses: {
     title: { one: 'Delete an attached file?', other: 'Delete %{count} files?' },
     message: {
-      one: 'You will no longer be able to open it from:',
-      other: 'You will no longer be able to open the attached ones from:',
+      one: 'It will no longer open from:',
+      other: 'They include files that are attached to:',
     },
     task: 'Task',
     doneTask: 'Finished task',

@@ -3,6 +3,7 @@ import type { attachments as english } from '../en/attachments';
 export const attachments: typeof english = {
   attach: 'फ़ाइलें जोड़ें',
   attachMore: 'और फ़ाइलें जोड़ें',
+  fromPhone: 'फ़ोन से',
   remove: '%{name} हटाएँ',
   limit: 'ज़्यादा से ज़्यादा %{count} फ़ाइलें जोड़ सकते हैं।',
   deleted: {
@@ -14,7 +15,7 @@ export const attachments: typeof english = {
     title: { one: 'जुड़ी हुई फ़ाइल मिटाएँ?', other: '%{count} फ़ाइलें मिटाएँ?' },
     message: {
       one: 'मिटाने के बाद यह इनसे नहीं खुलेगी:',
-      other: 'मिटाने के बाद जुड़ी हुई फ़ाइलें इनसे नहीं खुलेंगी:',
+      other: 'इनमें वे फ़ाइलें भी हैं जो यहाँ जुड़ी हैं:',
     },
     task: 'काम',
     doneTask: 'पूरा हुआ काम',

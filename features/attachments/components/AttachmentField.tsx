@@ -1,12 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
 import { LibraryPickerSheet } from '@/features/library/components/LibraryPickerSheet';
+import { libraryFileCollection } from '@/features/library/libraryFile';
+import { useRecordKeys } from '@/hooks/useRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { appendFileIds, MAX_ATTACHMENT_COUNT } from '../attachment';
+import { useAttachmentImport } from '../useAttachmentImport';
 import { useAttachedEntries } from '../useAttachments';
 import { AttachmentList } from './AttachmentList';
 
@@ -22,15 +26,14 @@ export function AttachmentField({ fileIds, onChange }: AttachmentFieldProps): Re
   const existingIds = useAttachedEntries(fileIds).map(({ id }) => id);
   const deletedCount = fileIds.length - existingIds.length;
   const availableCount = MAX_ATTACHMENT_COUNT - existingIds.length;
+  const isLibraryEmpty = useRecordKeys(libraryFileCollection).length === 0;
+  const attachFiles = (addedIds: string[]): void => onChange(appendFileIds(existingIds, addedIds));
+  const { isImporting, startImport } = useAttachmentImport(attachFiles);
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
-  function attachFiles(files: { id: string }[]): void {
-    const addedIds = files.map(({ id }) => id);
-    onChange(appendFileIds(existingIds, addedIds));
+    if (isLibraryEmpty) void startImport();
+    else setIsPickerOpen(true);
   }
 
   return (
@@ -50,8 +53,15 @@ export function AttachmentField({ fileIds, onChange }: AttachmentFieldProps): Re
         <RowGroup>
           <ListRow
             title={t(existingIds.length > 0 ? 'attachments.attachMore' : 'attachments.attach')}
-            titleColor="primary"
             leading={<Icon name="paperclip" color="primary" />}
+            control={
+              <Button
+                variant="link"
+                label={t('attachments.fromPhone')}
+                isBusy={isImporting}
+                onPress={startImport}
+              />
+            }
             onPress={openPicker}
           />
         </RowGroup>
@@ -61,7 +71,7 @@ export function AttachmentField({ fileIds, onChange }: AttachmentFieldProps): Re
       {isPickerOpen && (
         <LibraryPickerSheet
           maxFileCount={availableCount}
-          onPick={attachFiles}
+          onPick={(files) => attachFiles(files.map(({ id }) => id))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/Chip';
 import { SwitchRow } from '@/components/SwitchRow';
+import { DeliveryNote } from '@/features/reminders/components/DeliveryNote';
 import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
 import { formatReminderLead } from '@/features/tasks/formatReminderLead';
 import { REMINDER_LEADS_MIN } from '@/features/tasks/task';
 import { useTranslation } from '@/hooks/useTranslation';
 import { toInstant } from '@/utils/calendarDate';
 import type { BlockFieldsProps } from '../blockForm';
-import { DeliveryNote } from './DeliveryNote';
 
 export function ReminderFields({ values, onChange }: BlockFieldsProps): ReactNode {
   const translation = useTranslation();

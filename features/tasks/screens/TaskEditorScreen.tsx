@@ -1,8 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { ChoiceChips } from '@/components/Chip';
 import { EditorScreen } from '@/components/EditorScreen';
-import { Field } from '@/components/Field';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { RowGroup } from '@/components/RowGroup';
 import { showUndoToast } from '@/components/showUndoToast';
@@ -13,20 +11,15 @@ import type { ScreenProps } from '@/constants/routes';
 import { ChecklistEntryRow } from '@/features/applications/components/ChecklistEntryRow';
 import { AttachmentField } from '@/features/attachments/components/AttachmentField';
 import { useAttachedEntries } from '@/features/attachments/useAttachments';
-import { PermissionNotice } from '@/features/reminders/components/PermissionNotice';
 import { useSettings } from '@/features/settings/settingsStore';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useNow';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
-import { DueFields } from '../components/DueFields';
-import { RecurrenceFields } from '../components/RecurrenceFields';
-import { ReminderNote } from '../components/ReminderNote';
-import { formatReminderLead } from '../formatReminderLead';
-import { REMINDER_LEADS_MIN, type Task } from '../task';
+import { ScheduleCard } from '../components/ScheduleCard';
+import type { Task } from '../task';
 import {
-  alignSchedule,
-  changeDueAt,
+  getTaskChanges,
   getFileReminderValues,
   getFormValues,
   taskFormSchema,
@@ -59,26 +52,32 @@ interface TaskEditorProps {
 }
 
 function TaskEditor({ task, fileIds, onCreate }: TaskEditorProps): ReactNode {
-  const translation = useTranslation();
-  const { t } = translation;
+  const { t } = useTranslation();
   const store = useFeatureStore(createTaskStore);
   const today = useToday();
   const { defaultLeadMin } = useSettings();
   const files = useAttachedEntries(fileIds);
-  const initialValues =
+  const [initialValues] = useState(() =>
     !task && files.length > 0
       ? getFileReminderValues(files, defaultLeadMin, today)
-      : getFormValues(task, defaultLeadMin);
-  const { values, errors, isDirty, setValues, validate } = useForm(taskFormSchema, initialValues);
+      : getFormValues(task, defaultLeadMin),
+  );
+  const form = useForm(taskFormSchema, initialValues);
+  const { values, errors, isDirty, setValues, validate } = form;
+  // Someone who opens a task with files usually wants them, so they come before the schedule.
+  const hasInitialFiles = initialValues.fileIds.length > 0;
+  const attachmentField = (
+    <AttachmentField fileIds={values.fileIds} onChange={(ids) => setValues({ fileIds: ids })} />
+  );
 
   async function saveTask(): Promise<boolean> {
     const result = validate();
     if (!result) return false;
-    const draft = toTaskDraft(result);
     if (task) {
-      await store.updateTask(task.id, draft);
-      await store.setTaskDone(task.id, result.done);
+      await store.updateTask(task.id, getTaskChanges(initialValues, result));
+      if (result.done !== initialValues.done) await store.setTaskDone(task.id, result.done);
     } else {
+      const draft = toTaskDraft(result);
       // Shown first, so that the message about a failed write replaces it.
       const filter = t(`tasks.filters.${getTaskFilter({ ...result, ...draft }, today)}`);
       showToast({ tone: 'success', message: t('tasks.toasts.saved', { filter }) });
@@ -125,32 +124,9 @@ function TaskEditor({ task, fileIds, onCreate }: TaskEditorProps): ReactNode {
           onChangeText={(note) => setValues({ note })}
         />
       </Card>
-      <Card>
-        <DueFields dueAt={values.dueAt} onChange={(dueAt) => setValues(changeDueAt(values, dueAt))} />
-        {values.dueAt !== null && !task?.done && (
-          <RecurrenceFields
-            dueAt={values.dueAt}
-            recurrence={values.recurrence}
-            error={errors.recurrence}
-            onChange={(recurrence) => setValues({ recurrence })}
-          />
-        )}
-        {values.dueAt !== null && (
-          <Field label={t('tasks.fields.reminder')}>
-            <ChoiceChips
-              choices={REMINDER_LEADS_MIN.map((value) => ({
-                value,
-                label: formatReminderLead(translation, value),
-              }))}
-              value={values.reminderLeadMin}
-              onChange={(reminderLeadMin) => setValues({ reminderLeadMin })}
-            />
-            <ReminderNote task={{ ...values, ...alignSchedule(values) }} />
-            {values.reminderLeadMin !== null && <PermissionNotice />}
-          </Field>
-        )}
-      </Card>
-      <AttachmentField fileIds={values.fileIds} onChange={(ids) => setValues({ fileIds: ids })} />
+      {hasInitialFiles && attachmentField}
+      <ScheduleCard form={form} canRepeat={!task?.done} />
+      {!hasInitialFiles && attachmentField}
       <ChecklistEntryRow taskId={task?.id} onCreateTask={createTask} />
       {task && (
         <RowGroup>

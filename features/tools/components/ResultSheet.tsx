@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
@@ -61,6 +61,13 @@ function OpenResultSheet({ run, job, onSave }: ResultSheetProps & { job: Process
     navigation.push('TaskEditor', { fileIds: files.map(({ id }) => id) });
   }
 
+  const links: ButtonProps[] = [
+    { label: t('attachments.remindMe'), onPress: openReminderTask },
+    { label: t('tools.result.saveToDevice'), onPress: () => saveToDevice(files) },
+    { label: t('tools.result.useInTool'), onPress: () => setIsChoosingTool(true) },
+    { label: t('common.discard'), variant: 'dangerLink', onPress: discardOutputs },
+  ];
+
   if (!firstFile) return null;
   if (progressDialog) return progressDialog;
   if (deletionDialog) return deletionDialog;
@@ -107,10 +114,9 @@ function OpenResultSheet({ run, job, onSave }: ResultSheetProps & { job: Process
         />
       </Row>
       <View style={styles.links}>
-        <Button variant="link" label={t('attachments.remindMe')} onPress={openReminderTask} />
-        <Button variant="link" label={t('tools.result.saveToDevice')} onPress={() => saveToDevice(files)} />
-        <Button variant="link" label={t('tools.result.useInTool')} onPress={() => setIsChoosingTool(true)} />
-        <Button variant="dangerLink" label={t('common.discard')} onPress={discardOutputs} />
+        {links.map((link) => (
+          <Button key={link.label} variant="link" {...link} style={styles.link} />
+        ))}
       </View>
     </Sheet>
   );
@@ -118,10 +124,6 @@ function OpenResultSheet({ run, job, onSave }: ResultSheetProps & { job: Process
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    marginHorizontal: -spacing.md,
-  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
+  link: { width: '50%' },
 });

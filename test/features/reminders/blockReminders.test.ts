@@ -65,6 +65,13 @@ it('adds one Inbox item for a daily block after an absence', async () => {
   expect(await app.listInbox()).toEqual(['2027-01-13 11:55 | Polity | Starts: Today, 12:00 PM']);
 });
 
+it("shows a preset's title in the Inbox in the current language", async () => {
+  const app = await startWithBlocks([createNoonBlock({ title: 'Lunch', titleKey: 'lunch' })]);
+  await app.setTime('2027-01-11T12:00');
+  await app.updateSettings({ language: 'hi' });
+  expect((await app.listInbox())[0]).toContain('| दोपहर का खाना |');
+});
+
 it('reads 25 of 200 planned days at launch', async () => {
   const app = await startWithBlocks(
     listCalendarDates('2026-10-01', 200).map((date) => createNoonBlock({ date })),

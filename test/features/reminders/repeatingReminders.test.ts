@@ -1,5 +1,5 @@
-import { createRepeatingTask } from '../tasks/createTask';
 import { startHarness } from './ReminderHarness';
+import { createRepeatingTask } from '../tasks/createTask';
 
 const DAILY_TASK = createRepeatingTask('daily', '2027-01-11T14:00');
 

@@ -4,8 +4,8 @@ import { REMINDER_LOG_KEY, reminderLogCollection } from '@/features/reminders/re
 import { createTaskActionHandler } from '@/features/reminders/taskActionHandler';
 import type { ScheduledNotification } from '@/services/interfaces/Notifier';
 import { getMinuteOfDay, toCalendarDate, toClockTime, type CalendarDate } from '@/utils/calendarDate';
-import { SimulatedPlans } from './SimulatedPlans';
 import { startHarness, type ReminderHarness } from './ReminderHarness';
+import { SimulatedPlans } from './SimulatedPlans';
 
 const MS_PER_HOUR = 3_600_000;
 const MS_PER_DAY = 24 * MS_PER_HOUR;

@@ -1,7 +1,7 @@
 import { createTaskActionHandler } from '@/features/reminders/taskActionHandler';
 import type { NotificationAction } from '@/services/interfaces/Notifier';
-import { createRepeatingTask, createTask, toStoredInstant } from '../tasks/createTask';
 import { startHarness, type ReminderHarness } from './ReminderHarness';
+import { createRepeatingTask, createTask, toStoredInstant } from '../tasks/createTask';
 
 const ONE_TIME_TASK = createTask({ dueAt: toStoredInstant('2027-01-11T14:00'), reminderLeadMin: 15 });
 const DAILY_TASK = createRepeatingTask('daily', '2027-01-11T14:00');

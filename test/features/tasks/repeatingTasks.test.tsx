@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTaskStore } from '@/features/tasks/taskStore';
 import { launchApp } from '@/test/support/launchApp';
 import { createRepeatingTask } from './createTask';
@@ -56,4 +56,16 @@ it("shows the next occurrence's reminder when today's has passed", async () => {
   const app = await openTasks(createRepeatingTask('daily', '2027-01-11T09:00'));
   await app.press(/^Pay rent/);
   expect(await screen.findByText('Reminder: Tomorrow, 8:45 AM')).toBeOnTheScreen();
+});
+
+it('keeps an occurrence done that a notification completed while its editor was open', async () => {
+  const app = await openTasks(createRepeatingTask('daily', '2027-01-11T11:00'));
+  const { notifier } = app.services;
+  await app.press(/^Pay rent/);
+  await app.fillField('Note', 'By cheque');
+  await app.advanceMinutes(5);
+  await act(async () => notifier.tapAction(notifier.deliveredNotifications[0]!, 'done'));
+  await screen.findByText('Done. Next: Tomorrow, 11:00 AM');
+  await app.press('Save');
+  expect(await screen.findByText('Your day is clear')).toBeOnTheScreen();
 });
