@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createSettingsStore } from '@/features/settings/settingsStore';
+import { listCalendarDates } from '@/utils/calendarDate';
 import { createTestServices } from '../../support/createTestServices';
 import { getReadKeys, launchPlanner } from '../../support/launchPlanner';
 import { createTestBlock } from '../../support/plannerFixtures';
@@ -40,7 +41,8 @@ it('restores a deleted block with its done state on Undo', async () => {
 });
 
 it('reads only the record of the day that it switches to', async () => {
-  const dates = ['2027-01-11', '2027-01-12', '2027-01-14', '2027-03-01'] as const;
+  // Reminders read the nearest planned days at launch, so the target lies beyond those.
+  const dates = [...listCalendarDates('2027-01-11', 30), '2027-03-01', '2027-03-02'] as const;
   const app = await launchPlanner(dates.map((date) => createTestBlock({ date, title: date })));
   await screen.findByText('2027-01-11');
   app.services.keyValueStore.readKeys.length = 0;
