@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { WEEKDAYS } from '@/utils/calendarDate';
@@ -52,8 +52,8 @@ export function WeekdayField({ value, onChange, ...fieldProps }: WeekdayFieldPro
 }
 
 const styles = StyleSheet.create({
-  // Seven touch targets need more than the inner width of a card on a 360-point screen.
-  week: { flexDirection: 'row', marginHorizontal: -spacing.xs - 2 },
-  target: { flex: 1, paddingHorizontal: 2 },
+  // On a 360-point screen, seven touch targets overflow into a card's padding on both sides.
+  week: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -2 },
+  target: { flex: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
   day: { height: MIN_TOUCH_SIZE, borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { palette } from '@/constants/theme';
 import { createTestBlock, TODAY } from '@/test/support/plannerFixtures';
 import { defineScenes } from '../support/defineScenes';
-import { applyTemplate, openPlanner, storeToday } from '../support/plannerSteps';
+import { applyTemplate, openBlock, openPlanner, storeToday } from '../support/plannerSteps';
 import type { PreviewApp } from '../support/PreviewApp';
 
 const LONG_TITLE = 'भारतीय संविधान के मौलिक अधिकार और नीति निदेशक तत्व दोहराना';
@@ -13,6 +13,11 @@ const pressFromDay =
     await openPlanner(app, { hasSampleData: true });
     for (const label of labels) await app.press(label);
   };
+
+async function openRevision(app: PreviewApp) {
+  await pressFromDay()(app);
+  await openBlock(app, 'Revision');
+}
 
 async function openAnalytics(app: PreviewApp, hasSampleData: boolean) {
   await openPlanner(app, { hasSampleData });
@@ -63,15 +68,27 @@ defineScenes({
   },
   'block-new': pressFromDay('Add block'),
   async 'block-checklist'(app) {
-    await pressFromDay(/^Revision, /, 'Reorder')(app);
+    await openRevision(app);
+    await app.press('Reorder');
     await app.page.getByRole('radio', { name: 'Grey' }).scrollIntoViewIfNeeded();
   },
   async 'block-reminder-and-files'(app) {
-    await pressFromDay(/^Revision, /)(app);
+    await openRevision(app);
     await app.press('Remind me', 'switch');
     await app.page.getByRole('button', { name: /^Attach/ }).scrollIntoViewIfNeeded();
   },
-  'block-icons': pressFromDay(/^Revision, /, /^Icon, /),
+  async 'day-attachments'(app) {
+    await openRevision(app);
+    await app.press(/^Attach/);
+    await app.press(/^Passport photo.jpg, /, 'checkbox');
+    await app.press(/^Add 1/);
+    await app.press('Save');
+    await app.press('Open 2 files, attached to Revision');
+  },
+  async 'block-icons'(app) {
+    await openRevision(app);
+    await app.press(/^Icon, /);
+  },
   async 'block-invalid'(app) {
     await pressFromDay('Add block')(app);
     await app.pickDateTime(/^End, /, '06:00');

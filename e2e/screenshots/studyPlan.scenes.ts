@@ -1,5 +1,6 @@
 import { defineScenes } from '../support/defineScenes';
 import { openSampleMenu } from '../support/libraryControls';
+import { openBlock } from '../support/plannerSteps';
 import type { PreviewApp } from '../support/PreviewApp';
 
 const NOTES = 'राजव्यवस्था नोट्स.pdf';
@@ -21,7 +22,7 @@ async function openPlan(app: PreviewApp, elapsedDayCount: number) {
   await app.advanceMinutes(elapsedDayCount * DAY_MIN);
   await app.navigate('Tabs', { screen: 'Planner', params: { date: '2027-01-12' } });
   await app.press('Done: Pages 1–3', 'checkbox');
-  await app.press(/^Pages 1–3, /);
+  await openBlock(app, 'Pages 1–3');
   await app.press(/^Open study plan/);
 }
 
@@ -45,6 +46,13 @@ defineScenes({
   async 'study-no-days-left'(app) {
     await openPlan(app, 14);
     await app.press('Replan');
+  },
+  async 'study-achieved'(app) {
+    await openPlan(app, 11);
+    await app.press('Show all');
+    for (let firstPage = 4; firstPage < 24; firstPage += 3)
+      await app.press(`Done: Pages ${firstPage}–${firstPage + 2}`, 'checkbox');
+    await app.getText('24 of 24 pages').scrollIntoViewIfNeeded();
   },
   async 'study-focus'(app) {
     await openPlan(app, 2);

@@ -42,3 +42,8 @@ export async function storeToday(app: PreviewApp, text: string) {
   await app.restart();
   await app.openTab('Planner');
 }
+
+/** Presses the block's title, because the centre of its card may be its checklist or its attachment. */
+export async function openBlock(app: PreviewApp, title: string) {
+  await app.getText(title).last().click();
+}

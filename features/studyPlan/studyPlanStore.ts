@@ -33,6 +33,10 @@ export interface StudyPlanStore {
   deletePlan(goalId: string): Promise<() => Promise<void>>;
 }
 
+function filterUnfinished(blocks: readonly Block[]): Block[] {
+  return blocks.filter((block) => !block.done);
+}
+
 export function createStudyPlanStore(runtime: AppRuntime): StudyPlanStore {
   const { clock } = runtime.services;
   const plans = runtime.repository.getCollection(studyPlanCollection);
@@ -105,11 +109,16 @@ export function createStudyPlanStore(runtime: AppRuntime): StudyPlanStore {
     );
     if (dates.length === 0) return undefined;
     const unreadPages = listUnreadPages(plan, await readCheckIns(plan.goalId));
-    const replacedBlocks = blocks.filter((block) => !block.done);
-    return {
-      result: await savePlan(plan, createBlocks(plan, unreadPages, dates)),
-      undo: () => enqueueTask(async () => void (await savePlan(previousPlan, replacedBlocks))),
-    };
+    const addedBlocks = createBlocks(plan, unreadPages, dates);
+
+    async function undoReplan(): Promise<void> {
+      const doneIds = (await readPlanBlocks(plan.goalId)).filter(({ done }) => done).map(({ id }) => id);
+      // The replaced blocks would repeat the pages of a new block that is already done.
+      if (addedBlocks.some(({ id }) => doneIds.includes(id))) await replan(plan, previousPlan.finishDate);
+      else await savePlan(previousPlan, filterUnfinished(blocks));
+    }
+
+    return { result: await savePlan(plan, addedBlocks), undo: () => enqueueTask(undoReplan) };
   };
 
   const deletePlan: StudyPlanStore['deletePlan'] = async (goalId) => {
@@ -122,10 +131,7 @@ export function createStudyPlanStore(runtime: AppRuntime): StudyPlanStore {
     return async () => {
       await plans.write(goalId, plan);
       await restoreGoal();
-      await savePlan(
-        plan,
-        blocks.filter((block) => !block.done),
-      );
+      await savePlan(plan, filterUnfinished(blocks));
     };
   };
 

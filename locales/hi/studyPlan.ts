@@ -40,7 +40,7 @@ export const studyPlan: typeof english = {
   },
   preview: {
     pace: { one: 'रोज़ 1 पेज', other: 'रोज़ लगभग %{count} पेज' },
-    summary: { one: '1 दिन में %{pages} · %{date} तक पूरा', other: '%{count} दिनों में %{pages} · %{date} तक पूरा' },
+    summary: { one: '1 दिन में %{pages}', other: '%{count} दिनों में %{pages}' },
   },
   showAll: 'सभी देखें',
   schedule: 'समय-सारणी',

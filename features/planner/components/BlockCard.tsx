@@ -23,8 +23,8 @@ import { ChecklistButton } from './ChecklistButton';
 export const MIN_BLOCK_HEIGHT = 56;
 const VERTICAL_GAP = 3;
 const ICON_SIZE = 32;
-// A pill's own padding takes the place of the text's bottom padding.
-const PILL_OVERLAP = 12;
+// A pill's touch target starts below the text and reaches this far past the content.
+const PILL_OVERHANG = 6;
 
 interface BlockCardProps {
   block: Block;
@@ -169,7 +169,7 @@ const styles = StyleSheet.create({
   surface: { position: 'absolute', inset: 0, borderRadius: radius.md, borderWidth: 1.5 },
   // Absolute, so that its height is that of its text and not of the card.
   content: { position: 'absolute', top: 0, left: 0, right: 0, padding: spacing.sm, paddingBottom: 6 },
-  contentAbovePills: { paddingBottom: MIN_TOUCH_SIZE - PILL_OVERLAP },
+  contentAbovePills: { paddingBottom: MIN_TOUCH_SIZE - PILL_OVERHANG },
   wide: { flexDirection: 'row', gap: spacing.sm, paddingRight: MIN_TOUCH_SIZE - spacing.sm },
   texts: { flex: 1, marginTop: -2 },
   narrow: { alignItems: 'flex-start', gap: spacing.xs },
@@ -181,7 +181,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     pointerEvents: 'box-none',
-    marginTop: VERTICAL_GAP + spacing.xs,
+    marginTop: VERTICAL_GAP + PILL_OVERHANG,
   },
   belowTitle: { left: ICON_SIZE + 2 * spacing.sm },
 });

@@ -39,7 +39,7 @@ export function BlockPill({ icon, text, label, canShrink, onPress }: BlockPillPr
 }
 
 const styles = StyleSheet.create({
-  target: { height: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { height: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingTop: 6 },
   shrinking: { flexShrink: 1 },
   pill: { borderRadius: radius.full, paddingHorizontal: spacing.sm, minHeight: 22 },
 });

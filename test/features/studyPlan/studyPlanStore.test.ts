@@ -118,6 +118,14 @@ describe('replan', () => {
     expect(await readBlocks()).toEqual(blocks);
   });
 
+  it('repeats no page when it is undone after a new block was finished', async () => {
+    const { replan, readBlocks, setDone, readSchedule } = await setUpPlan();
+    const change = await replan('2027-01-16');
+    await setDone((await readBlocks())[0]);
+    await change?.undo();
+    expect(await readSchedule()).toEqual(['11: Pages 1–2', '12: Pages 3–7', '13: Pages 8–12']);
+  });
+
   it('covers each page exactly once, before and after, whatever was done to the blocks', async () => {
     const planArbitrary = fc.record({
       firstPage: fc.integer({ min: 1, max: 50 }),
