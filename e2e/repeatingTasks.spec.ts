@@ -1,9 +1,6 @@
-import type { PreviewControls } from '@/dev/createPreviewControls';
-import type { NotificationAction } from '@/services/interfaces/Notifier';
 import { expect, test } from './support/fixtures';
+import { pressNotificationButton } from './support/pressNotificationButton';
 import type { PreviewApp } from './support/PreviewApp';
-
-declare const preview: PreviewControls;
 
 async function addRepeatingTask(app: PreviewApp, frequency: string, dueDate: string) {
   await app.launch();
@@ -16,17 +13,6 @@ async function addRepeatingTask(app: PreviewApp, frequency: string, dueDate: str
   await app.press(frequency, 'radio');
   await app.press('Save');
   await expect(app.getText(/^Saved under/)).toBeVisible();
-}
-
-/** Presses a button of the latest task notification. */
-async function pressNotificationButton(app: PreviewApp, action: NotificationAction) {
-  await app.page.evaluate((action) => {
-    const { notifier } = preview.services;
-    notifier.tapAction(
-      notifier.deliveredNotifications.findLast(({ category }) => category)!,
-      action,
-    );
-  }, action);
 }
 
 test('a task on the 31st moves to 28 February and back to 31 March', async ({ app }) => {

@@ -28,6 +28,15 @@ async function openSettings(app: PreviewApp) {
 
 defineScenes({
   'inbox-full': openFullInbox,
+  async 'inbox-block-reminder'(app) {
+    await app.launch({ hasSampleData: true });
+    await app.advanceMinutes(35 * 60);
+    await app.navigate('Inbox');
+    await app
+      .getText(/^Starts: /)
+      .first()
+      .scrollIntoViewIfNeeded();
+  },
   async 'inbox-clear'(app) {
     await openFullInbox(app);
     await app.press('Clear Inbox');

@@ -1,4 +1,5 @@
 import { defineScenes } from '../support/defineScenes';
+import { pressNotificationButton } from '../support/pressNotificationButton';
 import type { PreviewApp } from '../support/PreviewApp';
 import { scrollToTop } from '../support/scrollToTop';
 
@@ -21,6 +22,11 @@ defineScenes({
   async 'tasks-menu'(app) {
     await openTasks(app);
     await app.press('More options for Return library books');
+  },
+  async 'tasks-snoozed'(app) {
+    await openTasks(app);
+    await app.advanceMinutes(171);
+    await pressNotificationButton(app, 'snooze');
   },
   async 'tasks-repeating-menu'(app) {
     await openTasks(app);
