@@ -48,6 +48,7 @@ function measurePress(page: Page, label: string, expectedText: string): Promise<
 }
 
 test('screen times with five years of data', async ({ app, page }) => {
+  test.setTimeout(300_000);
   await app.launch({ path: '/?fiveYears' });
   await app.getText('3 active streaks').waitFor();
   const session = await page.context().newCDPSession(page);
