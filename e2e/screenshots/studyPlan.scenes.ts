@@ -54,6 +54,15 @@ defineScenes({
       await app.press(`Done: Pages ${firstPage}–${firstPage + 2}`, 'checkbox');
     await app.getText('24 of 24 pages').scrollIntoViewIfNeeded();
   },
+  async 'study-file-deleted'(app) {
+    await openSampleMenu(app, NOTES);
+    await app.press('Delete');
+    await app.press(/^Delete/);
+    await app.navigate('Tabs', { screen: 'Planner', params: { date: '2027-01-12' } });
+    await openBlock(app, 'Pages 1–3');
+    await app.press(/^Open study plan/);
+    await app.getText(/^The PDF was deleted/).waitFor();
+  },
   async 'study-focus'(app) {
     await openPlan(app, 2);
     await app.press('Start focus');

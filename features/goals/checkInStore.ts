@@ -106,7 +106,8 @@ export function createCheckInStore(runtime: AppRuntime): CheckInStore {
     const keys = months.listKeys(`${goalId}/`);
     await months.load(keys);
     // The stored summary is then the better one, because it includes the unreadable month.
-    if (!keys.some((key) => months.isUnreadable(key))) await saveSummary(goalId);
+    if (keys.some((key) => months.isUnreadable(key))) await staleSummaries.remove(goalId);
+    else await saveSummary(goalId);
   }
 
   return {

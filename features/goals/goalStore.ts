@@ -2,6 +2,7 @@ import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import type { Collection } from '@/services/storage/Collection';
 import { moveRecord } from '@/services/storage/moveRecord';
 import { createId } from '@/utils/createId';
+import { discardRecords } from '@/utils/discardRecords';
 import {
   celebrationCollection,
   checkInCollection,
@@ -74,8 +75,8 @@ export function createGoalStore({ repository, services: { clock } }: AppRuntime)
       const goalIds = new Set(goals.listKeys().map((key) => key.split('/')[1]));
       const isOrphan = (key: string): boolean => !goalIds.has(key.split('/')[0]);
       await Promise.all([
-        removeRecords(checkIns, checkIns.listKeys().filter(isOrphan)),
-        removeRecords(celebrations, celebrations.listKeys().filter(isOrphan)),
+        discardRecords(checkIns, checkIns.listKeys().filter(isOrphan)),
+        discardRecords(celebrations, celebrations.listKeys().filter(isOrphan)),
       ]);
     },
   };

@@ -14,6 +14,7 @@ import {
   type CalendarDate,
 } from '@/utils/calendarDate';
 import { createTaskQueue } from '@/utils/createTaskQueue';
+import { discardRecords } from '@/utils/discardRecords';
 import {
   EMPTY_WEEK,
   getFillKey,
@@ -66,7 +67,8 @@ export function createRoutineStore(runtime: AppRuntime): RoutineStore {
   async function fillDay(date: CalendarDate, template: Template | undefined): Promise<void> {
     const key = template && getFillKey(date, template.id);
     const staleKeys = fills.listKeys(date).filter((other) => other !== key);
-    if (key ? !fills.hasKey(key) : staleKeys.length > 0) {
+    const isOutdated = key ? !fills.hasKey(key) : staleKeys.length > 0;
+    if (isOutdated) {
       const staleFingerprints = (await fills.readMany(staleKeys)).flatMap((fill) => fill.fingerprints);
       if (!removeFilledBlocks(await readBlocks(date), staleFingerprints)) return;
       let addedBlocks: Block[] = [];
@@ -78,7 +80,7 @@ export function createRoutineStore(runtime: AppRuntime): RoutineStore {
       if (result !== 'changed') return;
       if (key) await fills.write(key, { fingerprints: addedBlocks.map(getFingerprint) });
     }
-    await Promise.all(staleKeys.map((staleKey) => fills.remove(staleKey)));
+    await discardRecords(fills, staleKeys);
   }
 
   async function fillDays(dates: readonly CalendarDate[]): Promise<void> {
@@ -93,7 +95,7 @@ export function createRoutineStore(runtime: AppRuntime): RoutineStore {
     await fillDays([...listCalendarDates(today, FILLED_DAY_COUNT), ...filledDates.filter(isCalendarDate)]);
     const firstRetainedDate = addCalendarDays(today, -FILL_RETENTION_DAY_COUNT);
     const expiredKeys = fills.listKeys().filter((key) => key < firstRetainedDate);
-    await Promise.all(expiredKeys.map((key) => fills.remove(key)));
+    await discardRecords(fills, expiredKeys);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { createGoalStore } from '@/features/goals/goalStore';
 import { blockDayCollection, type BlockDay } from '@/features/planner/block';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { discardRecords } from '@/utils/discardRecords';
 import { studyPlanCollection } from './studyPlan';
 import { createStudyProgressStore } from './studyProgressStore';
 
@@ -26,6 +27,6 @@ export async function startStudyPlans(runtime: AppRuntime): Promise<void> {
     store.subscribe((state, previous) => void syncChangedDays(state.records, previous.records)),
   );
   const orphanKeys = plans.listKeys().filter((goalId) => !hasGoal(goalId));
-  await Promise.all(orphanKeys.map((goalId) => plans.remove(goalId)));
+  await discardRecords(plans, orphanKeys);
   await syncChangedDays(store.getState().records);
 }

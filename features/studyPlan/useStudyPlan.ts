@@ -7,19 +7,20 @@ import { studyPlanCollection, type StudyPlan } from './studyPlan';
 import { countMissedPages, filterPlanBlocks, type StudyBlock } from './studySchedule';
 
 export interface StudyPlanState {
-  plan: StudyPlan;
+  /** Undefined while it loads, and when its record is unreadable. */
+  plan: StudyPlan | undefined;
+  isLoading: boolean;
   /** In order of time. */
   blocks: StudyBlock[];
   missedPageCount: number;
 }
 
-/** Returns undefined until the plan and its days have been read. */
-export function useStudyPlan(goalId: string): StudyPlanState | undefined {
+export function useStudyPlan(goalId: string): StudyPlanState {
   const today = useToday();
-  const { record: plan } = useRecord(studyPlanCollection, goalId);
+  const { record: plan, isLoading: isPlanLoading } = useRecord(studyPlanCollection, goalId);
   const { records: days, isLoading } = useRecords(blockDayCollection, plan?.blockDates ?? []);
   const checkIns = useCheckIns(goalId);
-  if (!plan || isLoading) return undefined;
   const blocks = days.flatMap((day) => filterPlanBlocks(day.blocks, goalId));
-  return { plan, blocks, missedPageCount: countMissedPages(listUnreadPages(plan, checkIns), blocks, today) };
+  const missedPageCount = plan ? countMissedPages(listUnreadPages(plan, checkIns), blocks, today) : 0;
+  return { plan, isLoading: isPlanLoading || isLoading, blocks, missedPageCount };
 }

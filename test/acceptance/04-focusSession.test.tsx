@@ -12,7 +12,7 @@ it('marks the block done and counts 5 focus minutes when a 5-minute session comp
 
   expect(await screen.findByRole('checkbox', { name: 'Done: Polity' })).toBeChecked();
   await app.press('Analytics', 'radio');
-  expect(await screen.findByRole('slider', { name: 'Focus minutes by day' })).toHaveAccessibilityValue({
+  expect(await screen.findByRole('adjustable', { name: 'Focus minutes by day' })).toHaveAccessibilityValue({
     text: 'Today, 5 min',
   });
 });

@@ -74,7 +74,8 @@ export function BarChart({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives the adjustable trait from this value only, not from role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={selectedText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

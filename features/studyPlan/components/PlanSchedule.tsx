@@ -21,11 +21,9 @@ export function PlanSchedule({ blocks }: { blocks: readonly Block[] }): ReactNod
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && blocks.length > COLLAPSED_ROW_COUNT;
-  const startIndex = clamp(
-    blocks.findIndex((block) => !block.done) - 1,
-    0,
-    blocks.length - COLLAPSED_ROW_COUNT,
-  );
+  // Fixed on opening, so that no row moves away from the finger that has just checked it.
+  const [nextIndex] = useState(() => blocks.findIndex((block) => !block.done));
+  const startIndex = clamp(nextIndex - 1, 0, blocks.length - COLLAPSED_ROW_COUNT);
   const shownBlocks = isCollapsed ? blocks.slice(startIndex, startIndex + COLLAPSED_ROW_COUNT) : blocks;
   return (
     <>

@@ -14,10 +14,10 @@ import { ReplanControls } from './ReplanControls';
 /** The part of a goal's screen that shows its study plan. */
 export function StudyPlanDetails({ goal }: { goal: Goal }): ReactNode {
   const { t } = useTranslation();
-  const state = useStudyPlan(goal.id);
-  const isFileDeleted = useAttachedEntries(state ? [state.plan.fileId] : []).length === 0;
-  if (!state) return <SkeletonRows rowCount={3} />;
-  const { plan, blocks, missedPageCount } = state;
+  const { plan, isLoading, blocks, missedPageCount } = useStudyPlan(goal.id);
+  const isFileDeleted = useAttachedEntries(plan ? [plan.fileId] : []).length === 0;
+  if (isLoading) return <SkeletonRows rowCount={3} />;
+  if (!plan) return <Notice tone="danger" message={t('common.storage.unreadableRecord')} />;
   const isOpen = !goal.achieved && !goal.archived;
   const study = blocks.find((block) => !block.done)?.study ?? null;
   return (
@@ -36,7 +36,7 @@ export function StudyPlanDetails({ goal }: { goal: Goal }): ReactNode {
 export function StudyNowButton({ goalId }: { goalId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const nextBlock = useStudyPlan(goalId)?.blocks.find((block) => !block.done);
+  const nextBlock = useStudyPlan(goalId).blocks.find((block) => !block.done);
   return (
     <Button
       icon="timer-outline"

@@ -5,7 +5,7 @@ import { launchApp } from '../../support/launchApp';
 import { getReadKeys, launchPlanner } from '../../support/launchPlanner';
 import { createTestBlock } from '../../support/plannerFixtures';
 
-const findCompletionChart = () => screen.findByRole('slider', { name: 'Completion by day' });
+const findCompletionChart = () => screen.findByRole('adjustable', { name: 'Completion by day' });
 
 /** Today is 100%, yesterday has no blocks, 9 January is 0% and 13 December is 100%. */
 async function openAnalytics() {

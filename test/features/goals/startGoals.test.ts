@@ -36,6 +36,13 @@ it('removes the check-ins that a kill during deletion left', async () => {
   expect(await nextServices.keyValueStore.getAllKeys()).toEqual(['header']);
 });
 
+it('sets aside an unreadable month that has no goal', async () => {
+  const services = createTestServices();
+  await services.keyValueStore.multiSet([['g1/goalCheckIn/deleted/2027-01', '{']]);
+  await relaunch(services);
+  expect(await services.keyValueStore.getAllKeys()).not.toContain('g1/goalCheckIn/deleted/2027-01');
+});
+
 it('reads no record when nothing was cut off', async () => {
   const { services } = await setUpHabit();
   services.keyValueStore.readKeys.length = 0;
