@@ -100,7 +100,7 @@ defineScenes({
   },
   async 'templates-list'(app) {
     await pressFromDay('Apply template', 'Save day as template')(app);
-    await app.fillField('Template name', 'Monday at home');
+    await app.fillField('Template name', 'Home study');
     await app.press('Save');
   },
   'templates-preview': pressFromDay('Apply template', 'Exam preparation'),
