@@ -7,8 +7,14 @@ import { App } from '@/app/App';
 import { followThemeSetting } from '@/app/followThemeSetting';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { reloadOnTimeZoneChange } from '@/services/device/reloadOnTimeZoneChange';
+import type { AppRuntime } from '@/services/runtime/AppRuntime';
 
 void preventAutoHideAsync();
 const services = createDeviceServices();
-reloadOnTimeZoneChange(services.appLifecycle);
-registerRootComponent(() => createElement(App, { services, onLaunch: followThemeSetting }));
+
+function followSystem(runtime: AppRuntime): void {
+  followThemeSetting(runtime);
+  reloadOnTimeZoneChange(runtime);
+}
+
+registerRootComponent(() => createElement(App, { services, onLaunch: followSystem }));

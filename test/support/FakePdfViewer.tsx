@@ -3,7 +3,6 @@ import { Text } from 'react-native';
 import { useServices } from '@/hooks/useRuntime';
 import type { PdfViewerProps } from '@/services/interfaces/PdfViewer';
 import { JobError } from '@/services/jobs/JobError';
-import { inspectPdf } from '@/services/pdf/inspectPdf';
 
 /** Opens the real file, and shows the text "PDF page <pageNumber>" in place of its pages. */
 export function FakePdfViewer({
@@ -35,10 +34,12 @@ export function FakePdfViewer({
 
   useImperativeHandle(ref, () => ({ goToPage }));
   useEffect(() => {
-    inspectPdf(services, source.path, source.password).then(
-      ({ pageCount }) => handleOpen(pageCount),
-      (error) => handleFailure(error),
-    );
+    import('@/services/pdf/inspectPdf')
+      .then(({ inspectPdf }) => inspectPdf(services, source.path, source.password))
+      .then(
+        ({ pageCount }) => handleOpen(pageCount),
+        (error) => handleFailure(error),
+      );
   }, [services, source.password, source.path]);
   return pageNumber === undefined ? null : <Text>{`PDF page ${pageNumber}`}</Text>;
 }

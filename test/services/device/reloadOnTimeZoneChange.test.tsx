@@ -1,21 +1,42 @@
+import { waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { reloadOnTimeZoneChange } from '@/services/device/reloadOnTimeZoneChange';
-import { createTestServices } from '../../support/createTestServices';
+import { launchApp, type TestApp } from '../../support/launchApp';
 
-let mockTimeZone: string;
+let mockTimeZone = '';
+
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockTimeZone }] }));
 
-it.each([
-  ['Asia/Dubai', 1],
-  ['Asia/Kolkata', 0],
-])('on a return from Asia/Kolkata to timeZone=%s, has reloadCount=%i', (timeZone, expectedReloadCount) => {
+async function launchInKolkata() {
   jest.mocked(reloadAppAsync).mockClear();
-  const { appLifecycle } = createTestServices();
   mockTimeZone = 'Asia/Kolkata';
-  reloadOnTimeZoneChange(appLifecycle);
+  const app = await launchApp();
+  reloadOnTimeZoneChange(app.runtime);
+  return app;
+}
+
+async function returnInTimeZone(app: TestApp, timeZone: string) {
+  await app.setLifecycleState('background');
   mockTimeZone = timeZone;
-  appLifecycle.setState('background');
-  appLifecycle.setState('foreground');
-  expect(reloadAppAsync).toHaveBeenCalledTimes(expectedReloadCount);
+  await app.setLifecycleState('foreground');
+}
+
+it('reloads when the app returns in another time zone', async () => {
+  await returnInTimeZone(await launchInKolkata(), 'Europe/London');
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+it('does not reload when the time zone is the same', async () => {
+  await returnInTimeZone(await launchInKolkata(), 'Asia/Kolkata');
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+});
+
+it('waits until an open editor is closed', async () => {
+  const app = await launchInKolkata();
+  await app.navigate('TaskEditor');
+  await returnInTimeZone(app, 'Europe/London');
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await app.press('Back');
+  await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
 });
