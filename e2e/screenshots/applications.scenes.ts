@@ -1,3 +1,4 @@
+import type { PreviewControls } from '@/dev/createPreviewControls';
 import {
   createPdfInput,
   createPhotoInput,
@@ -8,13 +9,19 @@ import { addPreset, createPagePhoto, openNewChecklist, pressAndPick } from '../s
 import { defineScenes } from '../support/defineScenes';
 import type { PreviewApp } from '../support/PreviewApp';
 
+declare const preview: PreviewControls;
+
 const TASK_TITLE = 'SSC CGL 2027';
 
-async function openSampleChecklist(app: PreviewApp) {
-  await app.launch({ hasSampleData: true });
+async function openExamChecklist(app: PreviewApp) {
   await app.press(/^Upload exam form/);
   await app.press(/^Documents for a form/);
   await app.getText('Thumb impression').waitFor();
+}
+
+async function openSampleChecklist(app: PreviewApp) {
+  await app.launch({ hasSampleData: true });
+  await openExamChecklist(app);
 }
 
 async function openPreparation(app: PreviewApp, presetName: string) {
@@ -49,6 +56,12 @@ defineScenes({
     await app.getText('Save all to device').waitFor();
     await app.getText(/ is ready: /).waitFor({ state: 'hidden' });
   },
+  async 'checklist-file-missing'(app) {
+    await app.launch({ hasSampleData: true });
+    await app.page.evaluate(() => preview.services.fileStore.deletePath('library'));
+    await openExamChecklist(app);
+    await app.getText('0 of 4 documents ready').waitFor();
+  },
   async 'checklist-editor'(app) {
     await openSampleChecklist(app);
     await app.press('Options for Photo');
@@ -76,6 +89,13 @@ defineScenes({
     await app.getText(/^Forms do not accept/).waitFor();
   },
   'document-several-pages': async (app) => pickSources(app, 'Photo', await createPdfInput('Degree.pdf', 3)),
+  async 'document-working'(app) {
+    await pickSources(app, 'Photo', await createPagePhoto());
+    await app.page.evaluate(() => {
+      preview.services.imageCodec.transformImage = () => new Promise(() => {});
+    });
+    await app.press('Fit and check');
+  },
   async 'document-unreachable'(app) {
     await openNewChecklist(app, TASK_TITLE);
     await addPreset(app, 'Signature');

@@ -46,7 +46,7 @@ function createToolRunner(services: ProcessingServices, conversion: Conversion, 
       services,
       {
         signal,
-        onProgress: (fraction) => onProgress((stepIndex + fraction) / stepCount),
+        onProgress: (fraction) => onProgress(Math.min(1, (stepIndex + fraction) / stepCount)),
       },
     );
     stepIndex += 1;
@@ -95,7 +95,7 @@ async function convertToPdf(services: ProcessingServices, conversion: Conversion
   const { requirement, inputs, outputDirectory, signal } = conversion;
   const runTool = createToolRunner(services, conversion, countPdfSteps(inputs));
   // A file within the limit is copied unchanged, so the result is never an input itself.
-  const { path } = await runTool('compressPdf', [await combineInputs(runTool, inputs)], {
+  const pdf = await runTool('compressPdf', [await combineInputs(runTool, inputs)], {
     maxSizeKb: requirement.maxSizeKb ?? MAX_SIZE_LIMIT_KB,
   });
   const job = {
@@ -103,7 +103,12 @@ async function convertToPdf(services: ProcessingServices, conversion: Conversion
     checkpoint: createCheckpoint(signal),
     createTemporaryPath: (extension: string) => `${outputDirectory}/${createId()}.${extension}`,
   };
-  return padPdf(job, path, getSizeRange(requirement).minSizeBytes);
+  const { minSizeBytes } = getSizeRange(requirement);
+  const paddedPath = await padPdf(job, pdf.path, minSizeBytes);
+  if (paddedPath) return paddedPath;
+  // The end of the file is damaged, and extracting every page writes a complete one.
+  const repairedPdf = await runTool('extractPages', [pdf], { pageRanges: '1-' });
+  return (await padPdf(job, repairedPdf.path, minSizeBytes)) ?? repairedPdf.path;
 }
 
 /** Chains the tools that `requirement` needs, and resolves to the path of the result. Rejects with a `JobError`. */

@@ -13,6 +13,11 @@ function describeSizeRange({ t }: Translation, { minSizeKb, maxSizeKb }: Require
   return minSizeKb ? t('applications.requirement.minimum', { value: minSizeKb }) : undefined;
 }
 
+/** Uses no-break spaces, and a word joiner after the dash of a range. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0').replace('–', '–\u2060');
+}
+
 /** Returns, for example, "JPG · 200 × 230 px · 20–50 KB". */
 export function describeRequirement(translation: Translation, requirement: Requirement): string {
   const parts = [
@@ -20,5 +25,5 @@ export function describeRequirement(translation: Translation, requirement: Requi
     describeDimensions(translation, requirement),
     describeSizeRange(translation, requirement),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? preventLineBreaks(part) : [])).join(' · ');
 }

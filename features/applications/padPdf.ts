@@ -18,14 +18,18 @@ function readTail(fileStore: FileStore, path: FilePath): string {
 
 /**
  * Appends white space and a repeated `startxref` until the file has `minSizeBytes`; the pages do not change.
- * Returns `path` when the file is large enough, or has no `startxref` to repeat.
+ * Resolves to `path` when the file is large enough, and to undefined when it has no `startxref` to repeat.
  */
-export async function padPdf(job: ImageJob, path: FilePath, minSizeBytes: number): Promise<FilePath> {
+export async function padPdf(
+  job: ImageJob,
+  path: FilePath,
+  minSizeBytes: number,
+): Promise<FilePath | undefined> {
   const { fileStore } = job.services;
   const sizeBytes = fileStore.getFileSize(path) ?? 0;
   if (sizeBytes >= minSizeBytes) return path;
   const crossReferenceOffset = /[^]*startxref\s*(\d+)/.exec(readTail(fileStore, path))?.[1];
-  if (crossReferenceOffset === undefined) return path;
+  if (crossReferenceOffset === undefined) return undefined;
   const trailer = strToU8(`\nstartxref\n${Number(crossReferenceOffset)}\n%%EOF\n`);
   const spaces = new Uint8Array(Math.max(0, minSizeBytes - sizeBytes - trailer.length)).fill(SPACE);
   return (await writeParts(job, path, [{ offset: 0, length: sizeBytes }, spaces, trailer], 'pdf')).path;

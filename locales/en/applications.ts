@@ -36,7 +36,7 @@ export const applications = {
   item: {
     ready: 'Ready',
     needed: 'Add file',
-    fileGone: 'Its file is no longer in the Library.',
+    fileGone: 'Its file is gone. Add it again.',
     menu: 'Options for %{name}',
     replace: 'Use another file',
     edit: 'Edit name and limits',

@@ -13,7 +13,7 @@ export const camera = {
   empty: { title: 'No photos yet', message: 'Lay the page flat in good light, and fill the frame with it.' },
   removal: {
     title: 'Remove this photo?',
-    message: 'It is not saved anywhere else on this phone.',
+    message: 'Dinpatra has no other copy of it.',
     confirm: 'Remove photo',
   },
   problems: {

@@ -37,7 +37,7 @@ export const applications: typeof english = {
   item: {
     ready: 'तैयार',
     needed: 'फ़ाइल जोड़ें',
-    fileGone: 'इसकी फ़ाइल अब लाइब्रेरी में नहीं है।',
+    fileGone: 'फ़ाइल अब नहीं है। दोबारा जोड़ें।',
     menu: '%{name} के विकल्प',
     replace: 'दूसरी फ़ाइल लगाएँ',
     edit: 'नाम और साइज़ बदलें',

@@ -3,7 +3,7 @@ import type { camera as english } from '../en/camera';
 export const camera: typeof english = {
   title: 'कैमरा',
   hint: 'क्रॉप करने के लिए कोने खींचें',
-  position: '%{count} में से पेज %{pageNumber}',
+  position: 'पेज %{pageNumber} / %{count}',
   page: 'पेज %{pageNumber}',
   fileName: 'स्कैन %{pageNumber}',
   takePhoto: 'फ़ोटो खींचें',
@@ -15,7 +15,7 @@ export const camera: typeof english = {
   empty: { title: 'अभी कोई फ़ोटो नहीं', message: 'पेज को अच्छी रोशनी में सीधा रखें और पूरे फ़्रेम में लें।' },
   removal: {
     title: 'यह फ़ोटो हटाएँ?',
-    message: 'यह इस फ़ोन में और कहीं सेव नहीं है।',
+    message: 'दिनपत्र में इसकी कोई और कॉपी नहीं है।',
     confirm: 'फ़ोटो हटाएँ',
   },
   problems: {

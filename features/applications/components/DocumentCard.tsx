@@ -24,7 +24,8 @@ function getStatus(
 ): { text: string; icon: IconName; color: ColorName } {
   const { t } = translation;
   if (file) {
-    const text = `${t('applications.item.ready')} · ${describeFile(translation, file)}`;
+    const { sizeBytes, pageCount } = file;
+    const text = `${t('applications.item.ready')} · ${describeFile(translation, { sizeBytes, pageCount })}`;
     return { text, icon: 'check-circle', color: 'success' };
   }
   return document.fileId === null

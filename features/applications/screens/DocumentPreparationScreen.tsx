@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import type { HeaderAction } from '@/components/HeaderButton';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Notice } from '@/components/Notice';
 import { ProgressDialog } from '@/components/ProgressDialog';
@@ -58,6 +59,11 @@ function DocumentPreparation({ task, document }: { task: Task; document: Require
       leaveScreen();
   }
 
+  const replaceAction: HeaderAction = {
+    icon: 'file-replace-outline',
+    label: t('tools.inputs.replace'),
+    onPress: files.openSourceSheet,
+  };
   const footer = (
     <>
       {problem && <Notice tone="warning" message={t(problem.key, problem.values)} />}
@@ -76,7 +82,12 @@ function DocumentPreparation({ task, document }: { task: Task; document: Require
   );
 
   return (
-    <Screen title={name} subtitle={describeRequirement(translation, requirement)} footer={!isEmpty && footer}>
+    <Screen
+      title={name}
+      subtitle={describeRequirement(translation, requirement)}
+      actions={isPdf || isEmpty ? [] : [replaceAction]}
+      footer={!isEmpty && footer}
+    >
       <ScrollContent>
         {!isPdf && firstInput && !problem && !lockedInput && (
           <DocumentCrop

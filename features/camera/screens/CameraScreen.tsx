@@ -6,13 +6,13 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
-import { CropEditor } from '@/features/imageTools/components/CropEditor';
 import { useFeatureStore } from '@/hooks/useRuntime';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { CameraSession } from '../CameraSession';
 import { createCameraStore } from '../cameraStore';
 import { EmptyCamera } from '../components/EmptyCamera';
 import { PageActions } from '../components/PageActions';
+import { PageEditor } from '../components/PageEditor';
 import { PageThumbnails } from '../components/PageThumbnails';
 
 /** `openCamera` is the only way here, so there is always a session. */
@@ -64,6 +64,15 @@ function CameraReview({ session }: { session: CameraSession }): ReactNode {
           ? t('camera.position', { pageNumber: selectedIndex + 1, count: pages.length })
           : t('camera.hint')
       }
+      toolbar={
+        pages.length > 1 && (
+          <PageThumbnails
+            pages={pages}
+            selectedIndex={selectedIndex}
+            onSelect={(index) => session.selectPage(index)}
+          />
+        )
+      }
       footer={
         <>
           {problem && (
@@ -87,22 +96,7 @@ function CameraReview({ session }: { session: CameraSession }): ReactNode {
         </>
       }
     >
-      <ScrollContent>
-        {pages.length > 1 && (
-          <PageThumbnails
-            pages={pages}
-            selectedIndex={selectedIndex}
-            onSelect={(index) => session.selectPage(index)}
-          />
-        )}
-        <CropEditor
-          key={page.id}
-          path={page.path}
-          imageSize={page.imageSize}
-          cropBox={page.cropBox}
-          onChange={(cropBox) => session.cropPage(page, cropBox)}
-        />
-      </ScrollContent>
+      <PageEditor page={page} onCrop={(cropBox) => session.cropPage(page, cropBox)} />
       {discardDialog}
     </Screen>
   );

@@ -45,7 +45,7 @@ describe('listing documents', () => {
     await app.press('Add a document');
     await app.press(/^Signature/);
     expect(
-      await screen.findByLabelText('Signature, JPG · 140 × 60 px · 10–20 KB, Add file'),
+      await screen.findByLabelText('Signature, JPG · 140 × 60 px · 10–\u206020 KB, Add file'),
     ).toBeOnTheScreen();
   });
 
@@ -112,7 +112,7 @@ describe('a prepared photo', () => {
   it('is unchecked when its file is deleted from the Library', async () => {
     const [document] = await app.runtime.getStore(createChecklistStore).readDocuments(taskId);
     await act(() => app.runtime.getStore(createLibraryStore).deleteFiles([document!.fileId!]));
-    expect(await screen.findByText('Its file is no longer in the Library.')).toBeOnTheScreen();
+    expect(await screen.findByText('Its file is gone. Add it again.')).toBeOnTheScreen();
   });
 });
 

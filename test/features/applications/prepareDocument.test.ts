@@ -136,6 +136,15 @@ describe('a PDF requirement', () => {
     expect([bytes.length, (await readPdf(bytes)).pages.length]).toEqual([51_200, 2]);
   });
 
+  it('pads a small PDF that has junk after its end', async () => {
+    const source = {
+      name: 'a.pdf',
+      bytes: Buffer.concat([(await createPdfInput('a.pdf')).bytes, Buffer.alloc(2000)]),
+    };
+    const { bytes } = await runPreparation({ format: 'pdf', minSizeKb: 50 }, [source]);
+    expect([bytes.length, (await readPdf(bytes)).pages.length]).toEqual([51_200, 1]);
+  });
+
   it('writes a protected PDF without its password', async () => {
     const source = await createProtectedPdfInput('a.pdf', 'secret');
     const { bytes } = await runPreparation({ format: 'pdf' }, [source], { password: 'secret' });
