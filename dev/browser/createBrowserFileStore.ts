@@ -4,6 +4,9 @@ import { CACHE_PATH_PREFIX, type FilePath, type FileStore } from '@/services/int
 
 type FileBytes = Uint8Array<ArrayBuffer>;
 
+// Chromium's IndexedDB refuses a value over 127 MB unless it is a Blob, which is slower to store.
+const MAX_INLINE_LENGTH = 100_000_000;
+
 function concatenateChunks(chunks: Uint8Array[]): FileBytes {
   const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
@@ -21,7 +24,10 @@ function getMimeType(path: FilePath): string | undefined {
 /** Holds every file in memory, because reads are synchronous. Files outside `cache/` survive a reload. */
 export async function createBrowserFileStore(): Promise<FileStore> {
   const database = createStore('dinpatra-files', 'files');
-  const files = new Map(await entries<FilePath, FileBytes>(database));
+  const files = new Map<FilePath, FileBytes>();
+  for (const [path, value] of await entries<FilePath, FileBytes | Blob>(database)) {
+    files.set(path, value instanceof Blob ? new Uint8Array(await value.arrayBuffer()) : value);
+  }
   const objectUrls = new Map<FilePath, string>();
 
   function getBytes(path: FilePath): FileBytes {
@@ -39,7 +45,8 @@ export async function createBrowserFileStore(): Promise<FileStore> {
   async function storeBytes(path: FilePath, bytes: FileBytes): Promise<void> {
     revokeObjectUrl(path);
     files.set(path, bytes);
-    if (!path.startsWith(CACHE_PATH_PREFIX)) await set(path, bytes, database);
+    if (path.startsWith(CACHE_PATH_PREFIX)) return;
+    await set(path, bytes.length > MAX_INLINE_LENGTH ? new Blob([bytes]) : bytes, database);
   }
 
   const getDescendantPaths = (directoryPath: FilePath): FilePath[] =>

@@ -1,4 +1,5 @@
 import type { PreviewControls } from '@/dev/createPreviewControls';
+import { hi } from '@/locales/hi';
 import { defineScenes } from '../support/defineScenes';
 import {
   deleteStoredFiles,
@@ -21,6 +22,12 @@ async function selectPages(app: PreviewApp) {
   await openSamplesInTool(app, [MARKSHEETS], /^Organize/);
   await getPageCell(app, 2).click();
   await getPageCell(app, 4).click();
+}
+
+/** A prompt's error keeps the language in which it was shown, and the `e2e` project checks the Hindi. */
+async function submitInHindi(app: PreviewApp, label: string) {
+  await app.updateSettings({ language: 'hi' });
+  await app.press(label);
 }
 
 async function openLibraryWithoutFiles(app: PreviewApp) {
@@ -81,13 +88,15 @@ defineScenes({
     }, STUDY_PLANS[1]);
     await app.restart();
     await app.openTab('Library');
+    await app.press('Search');
+    await app.fillField('Search files', 'study');
     await app.getText('Repair').waitFor();
   },
   async 'library-rename'(app) {
     await openSampleMenu(app, MARKSHEETS);
     await app.press('Rename');
     await app.fillField('File name', 'Bank statement');
-    await app.press('Save');
+    await submitInHindi(app, hi.common.save);
   },
   async 'library-picker'(app) {
     await app.launch({ hasSampleData: true });
@@ -103,7 +112,7 @@ defineScenes({
     await openSampleFile(app, MARKSHEETS);
     await app.press(/Go to page/);
     await app.fillField('Page number', '9');
-    await app.press('Go');
+    await submitInHindi(app, hi.viewer.go);
   },
   'viewer-image': (app) => openSampleFile(app, PHOTO),
   async 'viewer-locked'(app) {

@@ -183,6 +183,8 @@ export const tools = {
     moveDown: 'Move %{name} down',
     reorderHint: 'To change the order, hold and drag a file or use the arrows.',
     showAll: 'See all %{count} files',
+    positionHint: 'To move a file, tap its number.',
+    changePosition: 'Move %{name} from position %{position}',
     leftOut: {
       one: '%{count} file cannot be used and will be left out.',
       other: '%{count} files cannot be used and will be left out.',

@@ -185,6 +185,8 @@ export const tools: typeof english = {
     moveDown: '%{name} नीचे ले जाएँ',
     reorderHint: 'क्रम बदलने के लिए फ़ाइल को दबाकर खिसकाएँ या तीर दबाएँ।',
     showAll: 'सभी %{count} फ़ाइलें देखें',
+    positionHint: 'फ़ाइल की जगह बदलने के लिए उसका नंबर दबाएँ।',
+    changePosition: '%{name} को नंबर %{position} से दूसरी जगह ले जाएँ',
     leftOut: {
       one: '%{count} फ़ाइल में गड़बड़ी है, उसे छोड़ दिया जाएगा।',
       other: '%{count} फ़ाइलों में गड़बड़ी है, उन्हें छोड़ दिया जाएगा।',

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -44,6 +44,7 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
   // Each prop keeps its identity, so that adding a file does not render the other rows again.
   const renderRow = (input: InputFile, index: number): ReactNode => (
     <InputRow
+      key={input.id}
       input={input}
       item={isBatch ? findItem(job, input.path) : undefined}
       index={index}
@@ -69,7 +70,7 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
           onDragEnd={({ fromIndex, toIndex }) => files.moveInput(fromIndex, toIndex)}
         />
       ) : (
-        inputs.map((input, index) => <Fragment key={input.id}>{renderRow(input, index)}</Fragment>)
+        inputs.map(renderRow)
       )}
       {files.isLoading && <SkeletonRows rowCount={Math.min(pendingCount || 1, MAX_SKELETON_ROW_COUNT)} />}
       {isCollapsed && failedCount > 0 && (
@@ -80,12 +81,11 @@ export function InputSection({ tool, files, run, scrollRef }: InputSectionProps)
           variant="secondary"
           icon="format-list-numbered"
           label={t('tools.inputs.showAll', { count: inputs.length })}
+          isDisabled={isRunning}
           onPress={() => setIsListOpen(true)}
         />
       )}
-      {isListOpen && (
-        <InputListSheet inputs={inputs} renderRow={renderRow} onClose={() => setIsListOpen(false)} />
-      )}
+      {isListOpen && <InputListSheet files={files} onClose={() => setIsListOpen(false)} />}
       {canReorder && !isCollapsed && (
         <Text size="caption" color="textSecondary">
           {t('tools.inputs.reorderHint')}

@@ -95,9 +95,12 @@ describe('more than 20 images', () => {
     expect(screen.getByText('1 file cannot be used and will be left out.')).toBeOnTheScreen();
   });
 
-  it('lists the other rows in a sheet', async () => {
+  it('moves an image to the position that is typed in the full list', async () => {
     await app.press('See all 21 files');
-    expect(await screen.findByText('4.jpg')).toBeOnTheScreen();
+    await app.press('Move 4.jpg from position 4');
+    await app.fillField('Page number', '1');
+    await app.press('Move');
+    expect(await screen.findByLabelText('Move 4.jpg from position 1')).toBeOnTheScreen();
   });
 });
 
