@@ -1,12 +1,14 @@
 import type { FileStore } from '@/services/interfaces/FileStore';
 
-/** Holds a job just before its first item ends. `resume` lets it go on. */
+/** Pauses a PDF job just before its first item ends, until `resume` is called. */
 export function pauseNextMove(fileStore: FileStore) {
   const { moveFile } = fileStore;
   let resume = () => {};
   const resumption = new Promise<void>((resolve) => (resume = resolve));
   const pause = new Promise<void>((resolve) => {
     fileStore.moveFile = async (sourcePath, destinationPath) => {
+      // An input's thumbnail is moved too, at any time.
+      if (!destinationPath.endsWith('.pdf')) return moveFile(sourcePath, destinationPath);
       fileStore.moveFile = moveFile;
       resolve();
       await resumption;
