@@ -1,5 +1,5 @@
-import { PDFNull, PDFRef, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
-import { createContext, type IndirectObjects } from './pdfLibInternals';
+import { PDFNull, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
+import { createContext, createUnpooledRef, type IndirectObjects } from './pdfLibInternals';
 
 export interface ObjectSource {
   readObject(objectNumber: number): PDFObject | undefined;
@@ -7,7 +7,7 @@ export interface ObjectSource {
 
 /**
  * The objects of a `PDFContext`, loaded on first lookup. References are numbered in order of first use, not as
- * in their file, so several files can share one store and pdf-lib's global `PDFRef` pool stays small.
+ * in their file, so several files can share one store.
  */
 export class ObjectStore implements IndirectObjects {
   readonly context: PDFContext = createContext(this);
@@ -18,15 +18,15 @@ export class ObjectStore implements IndirectObjects {
 
   /** Returns a new reference to the object that `source` stores as `objectNumber`. */
   createRef(source: ObjectSource, objectNumber: number): PDFRef {
-    const ref = this.context.nextRef();
+    const ref = createUnpooledRef(this.context);
     this.objects[ref.objectNumber] = undefined;
     this.sources[ref.objectNumber] = source;
     this.sourceObjectNumbers[ref.objectNumber] = objectNumber;
     return ref;
   }
 
-  getSourceObjectNumber(ref: PDFRef): number | undefined {
-    return this.sourceObjectNumbers[ref.objectNumber];
+  getSourceObjectNumber({ objectNumber }: PDFRef, source: ObjectSource): number | undefined {
+    return this.sources[objectNumber] === source ? this.sourceObjectNumbers[objectNumber] : undefined;
   }
 
   /** Returns the object only when it is in memory. */
@@ -54,11 +54,5 @@ export class ObjectStore implements IndirectObjects {
   delete(ref: PDFRef): boolean {
     this.set(ref, PDFNull);
     return true;
-  }
-
-  *entries(): Generator<[PDFRef, PDFObject]> {
-    for (const [objectNumber, object] of this.objects.entries()) {
-      if (object) yield [PDFRef.of(objectNumber), object];
-    }
   }
 }

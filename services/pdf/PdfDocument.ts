@@ -2,6 +2,7 @@ import type { PDFContext, PDFDict } from 'pdf-lib/cjs';
 import type { ProcessingServices } from '@/services/interfaces/ProcessingServices';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { ObjectStore } from './ObjectStore';
+import type { PdfFile } from './reader/PdfFile';
 
 export type PdfServices = Pick<ProcessingServices, 'fileStore' | 'pdfCrypto'>;
 
@@ -9,6 +10,13 @@ export type PdfServices = Pick<ProcessingServices, 'fileStore' | 'pdfCrypto'>;
 export interface PdfJob {
   services: PdfServices;
   checkpoint: Checkpoint;
+}
+
+/** An input whose objects keep their numbers in the output, so that its object streams can be copied. */
+export interface BaseFile {
+  file: PdfFile;
+  /** The lowest object number above those that the file uses. */
+  size: number;
 }
 
 export interface PdfDocument {
@@ -22,6 +30,7 @@ export interface PdfDocument {
   readonly version: number;
   /** True when the file would grow noticeably if it were written without object streams. */
   readonly needsObjectStreams: boolean;
+  readonly baseFile?: BaseFile;
   readonly isEncrypted: boolean;
   /** Defined only when the document cannot be opened without it. */
   readonly password: string | undefined;

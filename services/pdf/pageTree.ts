@@ -52,10 +52,15 @@ export function addPageRotation(pageDict: PDFDict, angleDegrees: number): void {
   setEntry(pageDict, 'Rotate', pageDict.context.obj((getPageRotation(pageDict) + angleDegrees) % 360));
 }
 
-/** Makes `pageRefs` the pages of `pdf`. Each page keeps the attributes that it inherited. */
-export function setPages({ context, catalog }: PdfDocument, pageRefs: PDFRef[]): void {
-  const rootRef = context.register(context.obj({ Type: 'Pages', Kids: pageRefs, Count: pageRefs.length }));
-  setEntry(catalog, 'Pages', rootRef);
+/**
+ * Makes `pageRefs` the pages of `pdf`, under a new root that is stored as `rootRef`. Each page keeps the
+ * attributes that it inherited.
+ */
+export function setPages(
+  { context, catalog }: PdfDocument,
+  pageRefs: PDFRef[],
+  rootRef = context.nextRef(),
+): void {
   for (const pageRef of pageRefs) {
     const pageDict = context.lookup(pageRef, PDFDict);
     for (const key of INHERITED_KEYS) {
@@ -68,6 +73,8 @@ export function setPages({ context, catalog }: PdfDocument, pageRefs: PDFRef[]):
     }
     setEntry(pageDict, 'Parent', rootRef);
   }
+  context.assign(rootRef, context.obj({ Type: 'Pages', Kids: pageRefs, Count: pageRefs.length }));
+  setEntry(catalog, 'Pages', rootRef);
 }
 
 /** Accepts a wrong /Type when the other entries are those of a page or an intermediate node. */

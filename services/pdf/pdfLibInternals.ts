@@ -2,26 +2,41 @@ import {
   PDFArray,
   PDFContext,
   PDFNumber,
+  PDFRef,
   type PDFDict,
   type PDFName,
   type PDFObject,
-  type PDFRef,
 } from 'pdf-lib/cjs';
 
 // Every use of pdf-lib's non-public members is in this file; package.json pins the version.
 
-/** The `Map` methods that `PDFContext` calls on its `indirectObjects`. */
+/** The `Map` methods that `PDFContext` calls on its `indirectObjects` to look up, assign and delete an object. */
 export interface IndirectObjects {
   get(ref: PDFRef): PDFObject | undefined;
   set(ref: PDFRef, object: PDFObject): void;
   delete(ref: PDFRef): boolean;
-  entries(): Iterable<[PDFRef, PDFObject]>;
 }
 
 export function createContext(indirectObjects: IndirectObjects): PDFContext {
   const context = PDFContext.create();
   Reflect.set(context, 'indirectObjects', indirectObjects);
   return context;
+}
+
+const REF_PROTOTYPE: object = Object.create(PDFRef.prototype, {
+  generationNumber: { value: 0 },
+  tag: {
+    get() {
+      return `${this.objectNumber} 0 R`;
+    },
+  },
+});
+
+/** Like `context.nextRef()`, which keeps each reference in a global pool until the app exits. */
+export function createUnpooledRef(context: PDFContext): PDFRef {
+  const ref = Object.create(REF_PROTOTYPE);
+  ref.objectNumber = context.largestObjectNumber += 1;
+  return ref;
 }
 
 /** The dictionary's own map. `entries()` copies it on every call. */

@@ -8,9 +8,10 @@ const HEX_DIGIT_PAIRS = Array.from({ length: 256 }, (_, byte) => byte.toString(1
 
 /** Maps each byte to the character with the same code. */
 export function decodeLatin1(bytes: Uint8Array): string {
+  if (bytes.length <= MAX_ARGUMENT_COUNT) return Reflect.apply(String.fromCharCode, null, bytes);
   let text = '';
   for (let offset = 0; offset < bytes.length; offset += MAX_ARGUMENT_COUNT) {
-    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + MAX_ARGUMENT_COUNT));
+    text += decodeLatin1(bytes.subarray(offset, offset + MAX_ARGUMENT_COUNT));
   }
   return text;
 }
@@ -22,6 +23,7 @@ export function encodeLatin1(text: string): Uint8Array {
 }
 
 function unescapeLiteral(literal: string): string {
+  if (!literal.includes('\\')) return literal;
   return literal.replace(ESCAPE_PATTERN, (_, octalDigits?: string, character = '') =>
     octalDigits
       ? String.fromCharCode(parseInt(octalDigits, 8) & 0xff)

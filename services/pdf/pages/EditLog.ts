@@ -23,9 +23,14 @@ export class EditLog {
   /** Makes every reference to `entry` resolve to `replacement`. Does nothing when `entry` is a direct object. */
   replaceObject(entry: PDFObject | undefined, replacement: PDFObject): void {
     if (!(entry instanceof PDFRef)) return;
-    const previousObject = this.store.getLoaded(entry);
-    this.undoSteps.push(() => this.store.set(entry, previousObject));
+    this.recordObject(entry);
     this.store.set(entry, replacement);
+  }
+
+  /** Makes `revert` restore the object that `ref` now resolves to. */
+  recordObject(ref: PDFRef): void {
+    const previousObject = this.store.getLoaded(ref);
+    this.undoSteps.push(() => this.store.set(ref, previousObject));
   }
 
   /** Makes every reference to `entry` null, wherever it is. */

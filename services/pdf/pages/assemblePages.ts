@@ -1,4 +1,4 @@
-import type { PDFDict } from 'pdf-lib/cjs';
+import { PDFRef, type PDFDict } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { addMissingEntries, getEntry, getName, setEntry } from '../objects';
 import { setPages } from '../pageTree';
@@ -15,6 +15,9 @@ import { copyPageLabels } from './pageLabels';
 import { pruneResources } from './pruneResources';
 import { copyStructureTrees, isStructureElement } from './structureTree';
 import { copyThreads } from './threads';
+
+// With fewer of an input's pages, its unused object numbers cost more than copying its object streams saves.
+const MIN_BASE_PAGE_RATIO = 0.4;
 
 export interface AssembledDocument {
   pdf: PdfDocument;
@@ -46,6 +49,10 @@ function createOutput(selections: [PageSelection, ...PageSelection[]]): PdfDocum
     ...output,
     version: Math.max(...pdfs.map((pdf) => pdf.version)),
     needsObjectStreams: pdfs.some((pdf) => pdf.needsObjectStreams),
+    baseFile: selections.find(
+      ({ pdf, pages, pageIndexes }) =>
+        pdf.baseFile && pageIndexes.length >= pages.length * MIN_BASE_PAGE_RATIO,
+    )?.pdf.baseFile,
     password: pdfs.find((pdf) => pdf.password !== undefined)?.password,
   };
 }
@@ -64,6 +71,14 @@ function createExclusionTest(sources: Source[], keptElements: PDFDict[]): (dict:
     (getName(dict, 'Type') === 'Page' || isAnnotation(dict) || isStructureElement(dict));
 }
 
+/** The root keeps its reference, so the first input's pages are unchanged and their object streams can be copied. */
+function replacePageTree(pdf: PdfDocument, pageRefs: PDFRef[], edits: EditLog): void {
+  const rootEntry = getEntry(pdf.catalog, 'Pages');
+  const rootRef = rootEntry instanceof PDFRef ? rootEntry : pdf.context.nextRef();
+  edits.recordObject(rootRef);
+  setPages(pdf, pageRefs, rootRef);
+}
+
 /**
  * Builds a document from the selected pages and everything that belongs to them. Nothing is copied: the inputs
  * share one object store, and the output refers to their objects. Only a single selection may omit pages.
@@ -80,9 +95,6 @@ export async function assemblePages(
   const isReorderOnly = sources.length === 1 && !hasRemovedPages;
   const assembly: Assembly = { context, catalog, sources, edits, checkpoint, hasRemovedPages, isReorderOnly };
 
-  const pageRefs = sources.flatMap(({ keptPages }) => keptPages.map(({ ref }) => ref));
-  await checkpoint.yieldIfDue();
-  setPages(pdf, pageRefs);
   for (const source of sources) {
     await checkpoint.yieldIfDue();
     for (const { ref } of source.removedPages) edits.removeObject(ref);
@@ -102,6 +114,11 @@ export async function assemblePages(
   await copyNameTrees(assembly, names);
   copyOptionalContent(assembly);
   if (mappers[0]) updateDocumentEntries(assembly, mappers[0]);
+
+  // Last, because the removed pages inherit from the root that it replaces.
+  await checkpoint.yieldIfDue();
+  const pageRefs = sources.flatMap(({ keptPages }) => keptPages.map(({ ref }) => ref));
+  replacePageTree(pdf, pageRefs, edits);
 
   const isExcluded = hasRemovedPages ? createExclusionTest(sources, keptElements) : undefined;
   return { pdf, pageCount: pageRefs.length, isExcluded, revert: () => edits.revert() };

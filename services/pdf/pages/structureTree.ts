@@ -26,7 +26,14 @@ export function isStructureElement(dict: PDFDict): boolean {
   return getEntry(dict, 'P') instanceof PDFRef && !!getName(dict, 'S') && !!getEntry(getDict(dict, 'P'), 'K');
 }
 
-/** Gives the kept pages, annotations and XObjects new keys in `parentTree`, and returns the values it adds. */
+function getNextKey(parentTree: Map<number, PDFObject>): number {
+  return [...parentTree.keys()].reduce((nextKey, key) => Math.max(nextKey, key + 1), 0);
+}
+
+/**
+ * Adds the kept pages, annotations and XObjects to `parentTree`, and returns the values it adds. Their keys are
+ * shifted past those of earlier sources, so the objects of the first source are unchanged.
+ */
 async function renumberParents(
   assembly: Assembly,
   { pdf, keptPages, annotations }: Source,
@@ -40,14 +47,16 @@ async function renumberParents(
     checkpoint,
   );
   const resources = await listResources(assembly, keptPages);
+  const keyOffset = getNextKey(parentTree);
   const values: PDFObject[] = [];
   for (const owner of [...resources.map(({ dict }) => dict), ...annotations]) {
     if (checkpoint.isDue()) await checkpoint.yieldIfDue();
     const key = getEntry(owner, 'StructParents') ? 'StructParents' : 'StructParent';
-    const value = sourceTree.get(getNumber(owner, key) ?? -1);
-    edits.setEntry(owner, key, value && context.obj(parentTree.size));
+    const sourceKey = getNumber(owner, key) ?? -1;
+    const value = sourceKey >= 0 ? sourceTree.get(sourceKey) : undefined;
+    edits.setEntry(owner, key, value && context.obj(keyOffset + sourceKey));
     if (!value) continue;
-    parentTree.set(parentTree.size, value);
+    parentTree.set(keyOffset + sourceKey, value);
     values.push(value);
   }
   return values;
@@ -143,7 +152,7 @@ export async function copyStructureTrees(assembly: Assembly): Promise<PDFDict[]>
   setEntry(root, 'K', context.obj(topElements));
   setEntry(root, 'Namespaces', createArrayIfAny(context, namespaces));
   setEntry(root, 'ParentTree', await buildTree(NUMBER_TREE, context, parentTree, checkpoint));
-  setEntry(root, 'ParentTreeNextKey', context.obj(parentTree.size));
+  setEntry(root, 'ParentTreeNextKey', context.obj(getNextKey(parentTree)));
   setEntry(root, 'IDTree', await buildTree(NAME_TREE, context, idTree, checkpoint));
   setEntry(assembly.catalog, 'StructTreeRoot', rootRef);
   return keptElements;

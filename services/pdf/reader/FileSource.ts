@@ -6,6 +6,7 @@ import { decodeLatin1 } from '../strings';
 
 const BLOCK_LENGTH = 32 * 1024;
 const MAX_CACHED_BLOCK_COUNT = 128;
+const READ_AHEAD_LENGTH = 1024;
 const HEADER_SEARCH_LENGTH = 1024;
 const DEFAULT_VERSION = 1.7;
 
@@ -16,6 +17,9 @@ export class FileSource implements ByteRange {
   private readonly headerOffset: number;
   private readonly reader: FileReader;
   private readonly blocks = new Map<number, Uint8Array>();
+  /** The text that was decoded last. */
+  private windowText = '';
+  private windowOffset = 0;
 
   constructor(reader: FileReader) {
     if (reader.sizeBytes === 0) throw createCorruptFileError('sizeBytes=0');
@@ -39,7 +43,16 @@ export class FileSource implements ByteRange {
   }
 
   readText(offset: number, length: number): string {
-    return decodeLatin1(this.readBytes(offset, length));
+    const index = offset - this.windowOffset;
+    const isInWindow = index >= 0 && index < this.windowText.length;
+    if (isInWindow && index + length <= this.windowText.length)
+      return this.windowText.slice(index, index + length);
+    // A read that overlaps the previous one indicates a run of small objects, which one longer window serves.
+    this.windowText = decodeLatin1(
+      this.readBytes(offset, isInWindow ? Math.max(length, READ_AHEAD_LENGTH) : length),
+    );
+    this.windowOffset = offset;
+    return this.windowText.slice(0, length);
   }
 
   /** Returns the offset of the first `keyword` at or after `startOffset`, or -1. */

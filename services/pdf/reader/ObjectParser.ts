@@ -20,10 +20,22 @@ export interface ParserScope extends ItemParser {
 }
 
 export const NAME_PATTERN_SOURCE = String.raw`\/[^\0\t\n\f\r ()<>[\]{}/%]*`;
+export const REF_PATTERN_SOURCE = String.raw`\d+\s+\d+\s+R`;
+/** A literal string without escapes or nested parentheses. */
+export const STRING_PATTERN_SOURCE = String.raw`\([^()\\]*\)`;
+const SPACE_PATTERN_SOURCE = String.raw`[\0\t\n\f\r ]*`;
+const TOKEN_PATTERN_SOURCE = [
+  NAME_PATTERN_SOURCE,
+  REF_PATTERN_SOURCE,
+  STRING_PATTERN_SOURCE,
+  String.raw`[-+.\d]+|<<|>>|\[[-+.\dR \r\n]*\]|[a-zA-Z]+|%[^\r\n]*|[^]|$`,
+].join('|');
 
 // One native match per token is several times faster than a loop over characters in an interpreter.
-const TOKEN_PATTERN = new RegExp(
-  String.raw`[\0\t\n\f\r ]*(${NAME_PATTERN_SOURCE}|\d+\s+\d+\s+R|[-+.\d]+|<<|>>|\[[-+.\dR \r\n]*\]|[a-zA-Z]+|%[^\r\n]*|[^]|$)`,
+const TOKEN_PATTERN = new RegExp(`${SPACE_PATTERN_SOURCE}(${TOKEN_PATTERN_SOURCE})`, 'y');
+/** A dictionary key, if there is one, and the token after it. */
+const ENTRY_PATTERN = new RegExp(
+  `${SPACE_PATTERN_SOURCE}(?:(${NAME_PATTERN_SOURCE})${SPACE_PATTERN_SOURCE})?(${TOKEN_PATTERN_SOURCE})`,
   'y',
 );
 const STRING_DELIMITER_PATTERN = /[()\\]/g;
@@ -31,15 +43,24 @@ const MAX_CACHED_TOKEN_COUNT = 20_000;
 const KEYWORDS_AFTER_OBJECT = new Set(['', 'endobj', 'stream', 'endstream', 'obj', 'startxref']);
 
 /** Names, numbers and keywords are immutable, so equal tokens share one object. */
-const objectsByToken = new Map<string, PDFObject>();
+const namesByToken = new Map<string, PDFName>();
+const scalarsByToken = new Map<string, PDFObject | undefined>();
 
-export function parseName(token: string): PDFName {
-  // pdf-lib decodes only upper-case hexadecimal escapes.
-  return PDFName.of(token.slice(1).replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
+function addToCache<Value>(cache: Map<string, Value>, token: string, value: Value): Value {
+  if (cache.size === MAX_CACHED_TOKEN_COUNT) cache.clear();
+  cache.set(token, value);
+  return value;
 }
 
-function parseSimpleToken(token: string): PDFObject | undefined {
-  if (token[0] === '/') return parseName(token);
+export function parseName(token: string): PDFName {
+  const name = namesByToken.get(token);
+  if (name) return name;
+  // pdf-lib decodes only upper-case hexadecimal escapes.
+  const text = token.slice(1).replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase());
+  return addToCache(namesByToken, token, PDFName.of(text));
+}
+
+function parseScalar(token: string): PDFObject | undefined {
   if (token === 'true') return PDFBool.True;
   if (token === 'false') return PDFBool.False;
   if (token === 'null') return PDFNull;
@@ -86,21 +107,21 @@ export class ObjectParser {
   }
 
   private parseValue(token: string, depth: number): PDFObject | undefined {
-    let object = objectsByToken.get(token);
-    if (object) return object;
-    if (token === '<<') return this.parseDict(depth + 1);
-    if (token[0] === '[')
-      return token === '[' ? this.parseArray(depth + 1) : createLazyArray(token, this.scope);
-    if (token === '(') return this.parseLiteralString();
-    if (token === '<') return this.parseHexString();
-    if (token[token.length - 1] === 'R' && token[0] !== '/') {
+    switch (token[0]) {
+      case '/':
+        return parseName(token);
+      case '<':
+        return token === '<<' ? this.parseDict(depth + 1) : this.parseHexString();
+      case '[':
+        return token === '[' ? this.parseArray(depth + 1) : createLazyArray(token, this.scope);
+      case '(':
+        return token === '(' ? this.parseLiteralString() : PDFString.of(token.slice(1, -1));
+    }
+    if (token[token.length - 1] === 'R') {
       const objectNumber = parseInt(token, 10);
       return objectNumber >= 0 ? this.scope.getRef(objectNumber) : undefined;
     }
-    object = parseSimpleToken(token);
-    if (objectsByToken.size === MAX_CACHED_TOKEN_COUNT) objectsByToken.clear();
-    if (object) objectsByToken.set(token, object);
-    return object;
+    return scalarsByToken.get(token) ?? addToCache(scalarsByToken, token, parseScalar(token));
   }
 
   /** Steps back over a token that ends the whole object, because a closing delimiter is missing. */
@@ -113,14 +134,18 @@ export class ObjectParser {
   private parseDict(depth: number): PDFDict {
     if (depth > MAX_NESTING_DEPTH) throw createCorruptFileError(`dictionary is nested at depth=${depth}`);
     const entries = new Map<PDFName, PDFObject>();
-    let key: PDFName | undefined;
-    for (let token = this.readToken(); token !== '>>'; token = this.readToken()) {
+    for (;;) {
+      ENTRY_PATTERN.lastIndex = this.index;
+      const match = ENTRY_PATTERN.exec(this.text);
+      if (!match) break;
+      this.index = ENTRY_PATTERN.lastIndex;
+      const key = match[1];
+      let token = match[2] ?? '';
+      if (key && token[0] === '%') token = this.readToken();
+      if (token === '>>') break;
       const value = this.parseValue(token, depth);
+      if (key && value) entries.set(parseName(key), value);
       if (!value && this.rewindIfObjectEnds(token)) break;
-      if (key) {
-        if (value) entries.set(key, value);
-        key = undefined;
-      } else if (value instanceof PDFName) key = value;
     }
     return PDFDict.fromMapWithContext(entries, this.scope.context);
   }

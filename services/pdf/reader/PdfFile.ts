@@ -10,6 +10,7 @@ import { parseIndirectObjectAt, StreamRange } from './indirectObject';
 import { ObjectParser, type ParserScope } from './ObjectParser';
 import { ObjectStream } from './ObjectStream';
 import { scanFile } from './scanFile';
+import { decodeStream } from '../streams/decodeStream';
 import { LazyStream } from '../streams/LazyStream';
 import { createRangeBody } from '../streams/StreamBody';
 
@@ -41,6 +42,11 @@ export class PdfFile implements ObjectSource, ParserScope {
     return ref;
   }
 
+  /** Returns undefined when `ref` is not an object of this file. */
+  getObjectNumber(ref: PDFRef): number | undefined {
+    return this.store.getSourceObjectNumber(ref, this);
+  }
+
   parseItems(arrayText: string): PDFObject[] {
     return new ObjectParser(arrayText, 1, this).parseItems();
   }
@@ -64,11 +70,15 @@ export class PdfFile implements ObjectSource, ParserScope {
   }
 
   getObjectStream(streamNumber: number): ObjectStream | undefined {
-    let objectStream = this.objectStreams.get(streamNumber);
+    const objectStream = this.objectStreams.get(streamNumber);
     if (objectStream) return objectStream;
     const stream = this.readObject(streamNumber);
-    if (!(stream instanceof PDFStream)) return undefined;
-    objectStream = new ObjectStream(stream);
+    return stream instanceof PDFStream
+      ? this.addObjectStream(streamNumber, new ObjectStream(stream, decodeStream(stream)))
+      : undefined;
+  }
+
+  addObjectStream(streamNumber: number, objectStream: ObjectStream): ObjectStream {
     if (this.cachedTextLength > MAX_CACHED_TEXT_LENGTH) {
       this.objectStreams.clear();
       this.cachedTextLength = 0;

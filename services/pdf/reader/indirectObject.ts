@@ -11,7 +11,6 @@ const INITIAL_WINDOW_LENGTH = 256;
 // The keyword after an object, with its line break, must be inside the window too.
 const WINDOW_MARGIN = 8;
 const OBJECT_HEADER_PATTERN = /^[\0\s]*(\d+)\s+(\d+)\s*obj/;
-const OBJECT_END_PATTERN = /obj|stream|xref/;
 const STREAM_START_PATTERN = /^(?:[ \t]*(?:\r\n|\n|\r))?/;
 const STREAM_END_PATTERN = /^[\0\s]*end(?:stream|obj)/;
 const STREAM_END_SEARCH_LENGTH = 32;
@@ -33,7 +32,7 @@ export function parseObjectAt(
   let text = initialText || source.readText(offset, INITIAL_WINDOW_LENGTH);
   for (;;) {
     const isEndOfFile = offset + text.length >= source.length;
-    if (isEndOfFile || OBJECT_END_PATTERN.test(text)) {
+    if (isEndOfFile || text.includes('obj') || text.includes('stream') || text.includes('xref')) {
       const parser = new ObjectParser(text, 0, scope);
       const object = parser.parseObject();
       const endIndex = parser.index;

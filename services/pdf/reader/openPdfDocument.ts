@@ -4,12 +4,13 @@ import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { createCorruptFileError, isCorruptFileError } from '../errors';
 import { getDict, getEntry, getItems, isString, resolveObject, setEntry } from '../objects';
 import { ObjectStore } from '../ObjectStore';
-import type { PdfDocument, PdfJob } from '../PdfDocument';
+import type { BaseFile, PdfDocument, PdfJob } from '../PdfDocument';
 import { openDecryptor } from '../security/openDecryptor';
 import { getStringBytes } from '../strings';
 import type { CrossReference } from './CrossReference';
 import { FileSource } from './FileSource';
 import { PdfFile } from './PdfFile';
+import { preloadObjectStreams } from './preloadObjectStreams';
 import { readCrossReference } from './readCrossReference';
 import { scanFile, type FileScan } from './scanFile';
 
@@ -71,7 +72,7 @@ async function loadIntactFile(job: PdfJob, file: PdfFile, password?: string): Pr
 async function addObjectStreamMembers(file: PdfFile, scan: FileScan, checkpoint: Checkpoint): Promise<void> {
   for (const { objectNumber: streamNumber, offset } of scan.objectStreams) {
     await checkpoint.yieldIfDue();
-    for (const objectNumber of file.getObjectStream(streamNumber)?.getObjectNumbers() ?? []) {
+    for (const objectNumber of file.getObjectStream(streamNumber)?.objectNumbers ?? []) {
       const location = file.locations.get(objectNumber);
       const isSuperseded = location?.kind === 'file' && location.offset >= offset;
       if (!isSuperseded) file.locations.set(objectNumber, { kind: 'objectStream', streamNumber });
@@ -93,12 +94,22 @@ async function loadDamagedFile(job: PdfJob, file: PdfFile, password?: string): P
   return { file, lastSection: undefined, trailer, catalog: getCatalog(trailer) };
 }
 
-function countPackedObjects({ locations }: PdfFile): number {
+function listPackedObjects({ locations }: PdfFile): { objectCount: number; streamNumbers: Set<number> } {
+  const streamNumbers = new Set<number>();
   let objectCount = 0;
-  locations.forEach(({ kind }) => {
-    if (kind === 'objectStream') objectCount += 1;
+  locations.forEach((location) => {
+    if (location.kind !== 'objectStream') return;
+    objectCount += 1;
+    streamNumbers.add(location.streamNumber);
   });
-  return objectCount;
+  return { objectCount, streamNumbers };
+}
+
+/** Each unused object number costs a cross-reference row, so a sparsely numbered file is renumbered. */
+function getBaseFile({ file, lastSection }: LoadedFile): BaseFile | undefined {
+  return lastSection && lastSection.size <= 2 * file.locations.size
+    ? { file, size: lastSection.size }
+    : undefined;
 }
 
 /** Reads only the cross-reference data and the catalog. Documents that share a `store` can be combined. */
@@ -117,13 +128,16 @@ export async function openPdfDocument(
       },
     );
     const { decryptor } = loaded.file;
+    const { objectCount, streamNumbers } = listPackedObjects(loaded.file);
+    await preloadObjectStreams(loaded.file, streamNumbers, job.checkpoint);
+    const needsObjectStreams = objectCount * TYPICAL_OBJECT_LENGTH > source.length * MAX_GROWTH_RATIO;
     return {
       ...loaded,
       store,
       context: store.context,
       version: source.version,
-      needsObjectStreams:
-        countPackedObjects(loaded.file) * TYPICAL_OBJECT_LENGTH > source.length * MAX_GROWTH_RATIO,
+      needsObjectStreams,
+      baseFile: needsObjectStreams ? getBaseFile(loaded) : undefined,
       isEncrypted: decryptor !== undefined,
       password: decryptor?.requiresPassword ? input.password : undefined,
       isPasswordCorrect: decryptor?.isPasswordCorrect ?? true,

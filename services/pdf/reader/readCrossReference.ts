@@ -6,9 +6,9 @@ import { assertObjectCount, type CrossReference, type ObjectLocation } from './C
 import type { FileSource } from './FileSource';
 import { parseIndirectObjectAt, parseObjectAt, StreamRange } from './indirectObject';
 import type { ParserScope } from './ObjectParser';
-import { decodeStreamChunks } from '../streams/decodeStream';
+import { decodeStreamInSteps } from '../streams/decodeStream';
 import { LazyStream } from '../streams/LazyStream';
-import { concatenateChunks, createRangeBody } from '../streams/StreamBody';
+import { createRangeBody } from '../streams/StreamBody';
 
 const TAIL_LENGTH = 1024;
 const TABLE_WINDOW_LENGTH = 16 * 1024;
@@ -78,13 +78,8 @@ async function readStream(
   if ([typeWidth, firstWidth - 1, secondWidth].some((width) => width < 0 || width > MAX_FIELD_WIDTH)) {
     throw createCorruptFileError(`invalid /W in the cross-reference stream at offset=${offset}`);
   }
-  const chunks: Uint8Array[] = [];
   const stream = new LazyStream(dict, createRangeBody(new StreamRange(source, dict, parsed.endOffset)));
-  for (const chunk of decodeStreamChunks(stream)) {
-    chunks.push(chunk);
-    await checkpoint.yieldIfDue();
-  }
-  const bytes = concatenateChunks(chunks);
+  const bytes = await decodeStreamInSteps(stream, checkpoint);
   let index = 0;
   function readField(width: number): number {
     let value = 0;

@@ -1,16 +1,18 @@
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFStream } from 'pdf-lib/cjs';
+import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import { JobError } from '@/services/jobs/JobError';
 import { createCorruptFileError } from '../errors';
 import { MAX_DECODED_STREAM_LENGTH, MAX_FILTER_COUNT } from '../limits';
 import { getOneOrMany, resolveDict, resolveObject } from '../objects';
 import { getStreamBody } from './LazyStream';
 import { reversePredictor } from './predictor';
-import { concatenateChunks } from './StreamBody';
+import { concatenateChunks, readBodyBytes, type StreamBody } from './StreamBody';
 
 const ZLIB_HEADER_LENGTH = 2;
 // Deflate expands by up to 1,032 times, so small inputs bound the time and memory of one step.
 const INFLATE_INPUT_LENGTH = 4096;
+const SCRATCH_LENGTH = 64 * 1024;
 const OUTPUT_CHUNK_LENGTH = 32 * 1024;
 const GENERAL_FILTERS = ['FlateDecode', 'LZWDecode', 'ASCII85Decode', 'ASCIIHexDecode', 'RunLengthDecode'];
 const FILTERS_BY_ABBREVIATION = new Map([
@@ -22,6 +24,8 @@ const FILTERS_BY_ABBREVIATION = new Map([
   ['CCF', 'CCITTFaxDecode'],
   ['DCT', 'DCTDecode'],
 ]);
+
+const scratchBytes = new Uint8Array(SCRATCH_LENGTH);
 
 export function getFilterNames(dict: PDFDict): string[] {
   return getOneOrMany(dict, 'Filter').flatMap((item) => {
@@ -53,6 +57,18 @@ function* inflateChunks(chunks: Iterable<Uint8Array>): Generator<Uint8Array> {
       yield* outputs.splice(0);
     }
     offset -= chunk.length;
+  }
+}
+
+/** Spares a small, intact stream the 200 KB that `Inflate` allocates. Returns undefined for any other. */
+function inflateSmallBody(body: StreamBody): Uint8Array[] | undefined {
+  if (body.length > INFLATE_INPUT_LENGTH) return undefined;
+  const input = readBodyBytes(body).subarray(ZLIB_HEADER_LENGTH);
+  try {
+    const output = inflateSync(input, { out: scratchBytes });
+    return output.length < SCRATCH_LENGTH ? [output.slice()] : undefined;
+  } catch {
+    return undefined;
   }
 }
 
@@ -92,21 +108,37 @@ export function decodeStreamChunks(
     throw createCorruptFileError(`filterCount=${filterNames.length} exceeds ${MAX_FILTER_COUNT}`);
   }
   const parameterItems = getOneOrMany(stream.dict, 'DecodeParms');
-  let chunks = getStreamBody(stream).readChunks();
+  const body = getStreamBody(stream);
+  let chunks = body.readChunks();
   if (filterNames.length === 0) return limitLength(chunks, maxLength);
   for (const [index, filterName] of filterNames.entries()) {
     if (filterName === 'Crypt') continue;
     if (!GENERAL_FILTERS.includes(filterName)) break;
     const parameters = resolveDict(context, parameterItems[index]);
-    chunks =
-      filterName === 'FlateDecode'
-        ? inflateChunks(chunks)
-        : decodeWithPdfLib(chunks, filterName, context.obj({ Filter: filterName, DecodeParms: parameters }));
+    if (filterName === 'FlateDecode') {
+      chunks = (index === 0 ? inflateSmallBody(body) : undefined) ?? inflateChunks(chunks);
+    } else {
+      chunks = decodeWithPdfLib(
+        chunks,
+        filterName,
+        context.obj({ Filter: filterName, DecodeParms: parameters }),
+      );
+    }
     // A PNG predictor adds at most one byte per byte of output.
     if (parameters) chunks = reversePredictor(limitLength(chunks, 2 * maxLength), parameters);
     chunks = limitLength(chunks, maxLength);
   }
   return chunks;
+}
+
+/** `decodeStream` for a stream that may be too large to decode between two checkpoints. */
+export async function decodeStreamInSteps(stream: PDFStream, checkpoint: Checkpoint): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  for (const chunk of decodeStreamChunks(stream)) {
+    chunks.push(chunk);
+    await checkpoint.yieldIfDue();
+  }
+  return concatenateChunks(chunks);
 }
 
 export function decodeStream(stream: PDFStream, maxLength = MAX_DECODED_STREAM_LENGTH): Uint8Array {

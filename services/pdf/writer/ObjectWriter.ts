@@ -1,10 +1,15 @@
+import { PDFName } from 'pdf-lib/cjs';
 import type { Checkpoint } from '@/services/jobs/createCheckpoint';
 import type { Encryptor } from '../encryption';
+import { setEntry } from '../objects';
+import type { ObjectStream } from '../reader/ObjectStream';
 import { deflateStructure } from '../streams/deflateChunks';
+import { getStreamBody } from '../streams/LazyStream';
 import { createBytesBody, type StreamBody } from '../streams/StreamBody';
 import { encodeLatin1 } from '../strings';
 import type { ObjectQueue } from './ObjectQueue';
 import type { OutputFile } from './OutputFile';
+import { serializeEntries } from './serializeObject';
 import { FIRST_ROW, type CrossReferenceRow } from './writeCrossReference';
 
 // A reader inflates a whole object stream to reach one object.
@@ -59,13 +64,25 @@ export class ObjectWriter {
     this.memberNumbers = [];
     this.memberIndexText = this.memberText = '';
 
+    const entries = `/Type/ObjStm/N ${memberNumbers.length}/First ${memberIndexText.length}/Filter/FlateDecode`;
+    const bytes = await deflateStructure([encodeLatin1(memberIndexText + memberText)], this.checkpoint);
+    await this.writeObjectStream(memberNumbers, entries, createBytesBody(bytes));
+  }
+
+  /** Writes an object stream of the base file without decoding it. */
+  copyObjectStream({ stream, objectNumbers }: ObjectStream): Promise<void> {
+    const dict = stream.dict.clone();
+    setEntry(dict, 'Extends', undefined);
+    const entries = serializeEntries(dict, this.queue, PDFName.Length);
+    return this.writeObjectStream(objectNumbers, entries, getStreamBody(stream));
+  }
+
+  private writeObjectStream(memberNumbers: number[], entries: string, body: StreamBody): Promise<void> {
     const streamNumber = this.queue.allocateNumber();
     memberNumbers.forEach((objectNumber, index) => {
       this.setRow({ objectNumber, type: 2, offsetOrStreamNumber: streamNumber, generationOrIndex: index });
     });
-    const entries = `/Type/ObjStm/N ${memberNumbers.length}/First ${memberIndexText.length}/Filter/FlateDecode`;
-    const bytes = await deflateStructure([encodeLatin1(memberIndexText + memberText)], this.checkpoint);
-    await this.writeStream(streamNumber, entries, createBytesBody(bytes));
+    return this.writeStream(streamNumber, entries, body);
   }
 
   private startObject(objectNumber: number): void {

@@ -39,7 +39,7 @@ export async function appendUpdate(
 ): Promise<void> {
   const { previousSection, changedPages, outputPath, reportProgress } = request;
   const { source, locations } = pdf.file;
-  const getObjectNumber = (ref: PDFRef): number => pdf.store.getSourceObjectNumber(ref) ?? 0;
+  const getObjectNumber = (ref: PDFRef): number => pdf.file.getObjectNumber(ref) ?? 0;
 
   function getGenerationNumber(objectNumber: number): number {
     const location = locations.get(objectNumber);

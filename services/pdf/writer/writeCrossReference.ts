@@ -3,8 +3,9 @@ import type { OutputFile } from './OutputFile';
 import { deflateStructure } from '../streams/deflateChunks';
 
 const ROWS_PER_STEP = 1024;
-const FIELD_WIDTHS = [1, 5, 2];
-const ROW_LENGTH = 8;
+const TYPE_WIDTH = 1;
+const GENERATION_WIDTH = 2;
+const PNG_UP_FILTER = 2;
 
 /** One row of a cross-reference section, with the fields of ISO 32000 table 18. */
 export interface CrossReferenceRow {
@@ -77,20 +78,35 @@ export async function writeCrossReferenceTable(
   );
 }
 
-function encodeStreamRows(rows: CrossReferenceRow[]): Uint8Array {
-  const view = new DataView(new ArrayBuffer(rows.length * ROW_LENGTH));
-  rows.forEach(({ type, offsetOrStreamNumber, generationOrIndex }, index) => {
-    view.setUint8(index * ROW_LENGTH, type);
-    view.setUint8(index * ROW_LENGTH + 1, offsetOrStreamNumber / 2 ** 32);
-    view.setUint32(index * ROW_LENGTH + 2, offsetOrStreamNumber);
-    view.setUint16(index * ROW_LENGTH + 6, generationOrIndex);
-  });
-  return new Uint8Array(view.buffer);
+/** Sets the bytewise difference of two big-endian fields that end before `endIndex`. Equal high bytes stay 0. */
+function setDifference(bytes: Uint8Array, endIndex: number, value: number, previousValue: number): void {
+  if (value === previousValue) return;
+  bytes[endIndex - 1] = value - previousValue;
+  setDifference(bytes, endIndex - 1, Math.floor(value / 256), Math.floor(previousValue / 256));
 }
 
-function* encodeStreamChunks(rows: CrossReferenceRow[]): Generator<Uint8Array> {
-  for (let index = 0; index < rows.length; index += ROWS_PER_STEP) {
-    yield encodeStreamRows(rows.slice(index, index + ROWS_PER_STEP));
+/** Each byte is stored as its difference from the row above, which deflates faster and smaller. */
+function* encodeStreamChunks(rows: CrossReferenceRow[], offsetWidth: number): Generator<Uint8Array> {
+  const rowLength = 1 + TYPE_WIDTH + offsetWidth + GENERATION_WIDTH;
+  let previousRow: CrossReferenceRow = { ...FIRST_ROW, generationOrIndex: 0 };
+  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STEP) {
+    const stepRows = rows.slice(startIndex, startIndex + ROWS_PER_STEP);
+    const bytes = new Uint8Array(stepRows.length * rowLength);
+    let endIndex = 0;
+    for (const row of stepRows) {
+      bytes[endIndex] = PNG_UP_FILTER;
+      bytes[endIndex + 1] = row.type - previousRow.type;
+      endIndex += rowLength;
+      setDifference(
+        bytes,
+        endIndex - GENERATION_WIDTH,
+        row.offsetOrStreamNumber,
+        previousRow.offsetOrStreamNumber,
+      );
+      setDifference(bytes, endIndex, row.generationOrIndex, previousRow.generationOrIndex);
+      previousRow = row;
+    }
+    yield bytes;
   }
 }
 
@@ -108,13 +124,15 @@ export async function writeCrossReferenceStream(
     offsetOrStreamNumber: startOffset,
     generationOrIndex: 0,
   });
-  const bytes = await deflateStructure(encodeStreamChunks(rows), checkpoint);
+  const offsetWidth = Math.ceil(Math.max(startOffset, size).toString(16).length / 2);
+  const bytes = await deflateStructure(encodeStreamChunks(rows, offsetWidth), checkpoint);
   const index = groupSubsections(rows).map(
     (subsection) => `${subsection.firstNumber} ${subsection.rows.length}`,
   );
   output.writeText(
-    `${size} 0 obj\n<</Type/XRef/Size ${size + 1}/W[${FIELD_WIDTHS.join(' ')}]/Index[${index.join(' ')}]` +
-      `${trailerEntries}/Filter/FlateDecode/Length ${bytes.length}>>\nstream\n`,
+    `${size} 0 obj\n<</Type/XRef/Size ${size + 1}/W[${TYPE_WIDTH} ${offsetWidth} ${GENERATION_WIDTH}]` +
+      `/Index[${index.join(' ')}]${trailerEntries}/Filter/FlateDecode` +
+      `/DecodeParms<</Predictor 12/Columns ${TYPE_WIDTH + offsetWidth + GENERATION_WIDTH}>>/Length ${bytes.length}>>\nstream\n`,
   );
   output.writeBytes(bytes);
   output.writeText(`\nendstream\nendobj\nstartxref\n${startOffset}\n%%EOF\n`);

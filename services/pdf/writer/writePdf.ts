@@ -1,16 +1,16 @@
-import { PDFDict, PDFName, PDFNull, PDFRef, PDFStream, type PDFObject } from 'pdf-lib/cjs';
+import { PDFRef, type PDFDict } from 'pdf-lib/cjs';
 import type { FilePath } from '@/services/interfaces/FileStore';
 import type { Encryptor } from '../encryption';
-import { getDict, getEntry, getItems, getNumber, isString, resolveObject, toName } from '../objects';
+import { getDict, getEntry, getItems, isString, resolveObject } from '../objects';
 import type { PdfDocument, PdfJob } from '../PdfDocument';
 import { createEncryptor } from '../security/createEncryptor';
-import { getStreamBody } from '../streams/LazyStream';
 import { createHexString } from '../strings';
 import { ObjectQueue } from './ObjectQueue';
 import { ObjectWriter } from './ObjectWriter';
 import { writeOutputFile } from './OutputFile';
-import { serializeEntries, serializeObject } from './serializeObject';
+import { serializeObject } from './serializeObject';
 import { writeCrossReferenceStream, writeCrossReferenceTable } from './writeCrossReference';
+import { writeObjects } from './writeObjects';
 
 const FILE_ID_LENGTH = 16;
 const MIN_VERSIONS = { transparency: 1.4, objectStreams: 1.5, encryption: 1.7 };
@@ -65,23 +65,8 @@ export async function writePdf(
     password === undefined
       ? undefined
       : await createEncryptor({ pdfCrypto: services.pdfCrypto, checkpoint, context: pdf.context, password });
-  const queue = new ObjectQueue(pdf.store);
-  const plainSerialization = { formatRef: queue.formatRef };
-  const fileSerialization = { formatRef: queue.formatRef, encryptor };
-  const pageCount = getNumber(getDict(pdf.catalog, 'Pages'), 'Count') ?? 0;
-  let writtenPageCount = 0;
-
-  function readObject(ref: PDFRef): PDFObject {
-    const object = pdf.store.peek(ref) ?? PDFNull;
-    // An indirect object cannot consist of a reference.
-    if (object instanceof PDFRef) return resolveObject(pdf.context, object) ?? PDFNull;
-    if (!(object instanceof PDFDict)) return object;
-    if (isExcluded?.(object)) return PDFNull;
-    if (object.get(PDFName.Type) === toName('Page') && writtenPageCount < pageCount) {
-      reportProgress?.(writtenPageCount++ / pageCount);
-    }
-    return object;
-  }
+  const baseFile = useObjectStreams ? pdf.baseFile : undefined;
+  const queue = new ObjectQueue(pdf.store, baseFile);
 
   return writeOutputFile(services.fileStore.openWriter(outputPath), async (output) => {
     const writer = new ObjectWriter(output, queue, checkpoint, encryptor);
@@ -90,26 +75,21 @@ export async function writePdf(
       formatTrailerRef(pdf, 'Root', queue) + formatTrailerRef(pdf, 'Info', queue) + formatFileId(job, pdf);
     if (encryptor) {
       const objectNumber = queue.allocateNumber();
-      writer.writeObject(objectNumber, serializeObject(encryptor.encryptDict, plainSerialization));
+      writer.writeObject(objectNumber, serializeObject(encryptor.encryptDict, queue));
       trailerEntries += `/Encrypt ${objectNumber} 0 R`;
     }
 
-    for (let ref = queue.takeNext(); ref; ref = queue.takeNext()) {
-      if (checkpoint.isDue()) await checkpoint.yieldIfDue();
-      const object = readObject(ref);
-      const objectNumber = queue.getNumber(ref);
-      if (object instanceof PDFStream) {
-        const entries = serializeEntries(object.dict, fileSerialization, PDFName.Length);
-        await writer.writeStream(objectNumber, entries, getStreamBody(object));
-      } else if (useObjectStreams) {
-        // An object stream is encrypted as a whole, so its strings are not.
-        writer.addToObjectStream(objectNumber, serializeObject(object, plainSerialization));
-        if (writer.isObjectStreamFull) await writer.flushObjectStream();
-      } else {
-        writer.writeObject(objectNumber, serializeObject(object, fileSerialization));
-      }
-    }
-    await writer.flushObjectStream();
+    await writeObjects({
+      pdf,
+      queue,
+      writer,
+      checkpoint,
+      encryptor,
+      useObjectStreams,
+      baseFile,
+      isExcluded,
+      reportProgress,
+    });
     const writeCrossReference = useObjectStreams ? writeCrossReferenceStream : writeCrossReferenceTable;
     await writeCrossReference(output, { rows: writer.rows, size: queue.size, trailerEntries }, checkpoint);
     reportProgress?.(1);
