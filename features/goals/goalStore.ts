@@ -1,8 +1,8 @@
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
 import type { Collection } from '@/services/storage/Collection';
+import { discardRecords } from '@/services/storage/discardRecords';
 import { moveRecord } from '@/services/storage/moveRecord';
 import { createId } from '@/utils/createId';
-import { discardRecords } from '@/utils/discardRecords';
 import {
   celebrationCollection,
   checkInCollection,

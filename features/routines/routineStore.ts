@@ -5,6 +5,7 @@ import { createSettingsStore } from '@/features/settings/settingsStore';
 import { getBuiltInTemplates } from '@/features/templates/builtInTemplates';
 import { templateCollection, type Template } from '@/features/templates/template';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
+import { discardRecords } from '@/services/storage/discardRecords';
 import {
   addCalendarDays,
   getWeekday,
@@ -14,7 +15,6 @@ import {
   type CalendarDate,
 } from '@/utils/calendarDate';
 import { createTaskQueue } from '@/utils/createTaskQueue';
-import { discardRecords } from '@/utils/discardRecords';
 import {
   EMPTY_WEEK,
   getFillKey,

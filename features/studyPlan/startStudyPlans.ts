@@ -1,7 +1,7 @@
 import { createGoalStore } from '@/features/goals/goalStore';
 import { blockDayCollection, type BlockDay } from '@/features/planner/block';
 import type { AppRuntime } from '@/services/runtime/AppRuntime';
-import { discardRecords } from '@/utils/discardRecords';
+import { discardRecords } from '@/services/storage/discardRecords';
 import { studyPlanCollection } from './studyPlan';
 import { createStudyProgressStore } from './studyProgressStore';
 

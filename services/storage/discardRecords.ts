@@ -1,4 +1,4 @@
-import type { Collection } from '@/services/storage/Collection';
+import type { Collection } from './Collection';
 
 /** Removes records that nothing refers to. An unreadable one is set aside, so that it is not reported at every launch. */
 export async function discardRecords<Value>(
