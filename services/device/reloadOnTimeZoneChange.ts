@@ -16,7 +16,7 @@ export function reloadOnTimeZoneChange(runtime: AppRuntime): void {
 
   async function reloadIfStale(): Promise<void> {
     if (appLifecycle.getState() === 'background' || getTimeZone() === launchTimeZone) return;
-    const hasOpenScreen = navigation.isReady() && navigation.getRootState().routes.length > 1;
+    const hasOpenScreen = navigation.isReady() && (navigation.getRootState()?.routes.length ?? 0) > 1;
     if (!hasOpenScreen && (await runtime.repository.flush())) await reloadAppAsync('time zone changed');
   }
 
