@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { checklistCollection } from '@/features/applications/checklist';
 import { lastBackupCollection } from '@/features/backup/backupRecords';
 import { currentFocusCollection, focusHistoryCollection } from '@/features/focus/focusSession';
 import { celebrationCollection, checkInCollection, goalCollection } from '@/features/goals/goal';
@@ -7,7 +8,10 @@ import { journalCollection } from '@/features/journal/journalEntry';
 import { libraryFileCollection, recentFilesCollection } from '@/features/library/libraryFile';
 import { blockDayCollection } from '@/features/planner/block';
 import { reminderLogCollection } from '@/features/reminders/reminder';
+import { appliedActionsCollection } from '@/features/reminders/taskActionHandler';
+import { routineCollection, routineFillCollection } from '@/features/routines/routine';
 import { settingsCollection } from '@/features/settings/settings';
+import { studyPlanCollection } from '@/features/studyPlan/studyPlan';
 import { taskCollection } from '@/features/tasks/task';
 import { templateCollection } from '@/features/templates/template';
 import type { CollectionDefinition } from '@/services/storage/Collection';
@@ -15,9 +19,11 @@ import { restoreBackupBytes } from '../../support/backupSupport';
 import { createTestRuntime, createTestServices, type TestServices } from '../../support/createTestServices';
 
 const COLLECTIONS: CollectionDefinition<unknown>[] = [
+  appliedActionsCollection,
   blockDayCollection,
   celebrationCollection,
   checkInCollection,
+  checklistCollection,
   currentFocusCollection,
   focusHistoryCollection,
   goalCollection,
@@ -27,7 +33,10 @@ const COLLECTIONS: CollectionDefinition<unknown>[] = [
   libraryFileCollection,
   recentFilesCollection,
   reminderLogCollection,
+  routineCollection,
+  routineFillCollection,
   settingsCollection,
+  studyPlanCollection,
   taskCollection,
   templateCollection,
 ];
