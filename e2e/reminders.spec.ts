@@ -1,10 +1,8 @@
-import type { PreviewControls } from '@/dev/createPreviewControls';
 import { createScanInput } from '@/test/support/toolInputs';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/PreviewApp';
 import { pickInputs } from './support/toolActions';
-
-declare const preview: PreviewControls;
+import { listDeliveredTitles } from './support/weekSteps';
 
 async function addTask(app: PreviewApp, title: string, dueTime: string) {
   await app.openTab('Planner');
@@ -14,10 +12,6 @@ async function addTask(app: PreviewApp, title: string, dueTime: string) {
   await app.pickDateTime(/^Due time/, dueTime);
   await app.press('Save');
   await expect(app.getText(title)).toBeVisible();
-}
-
-function listDeliveredTitles(app: PreviewApp) {
-  return app.page.evaluate(() => preview.services.notifier.deliveredNotifications.map(({ title }) => title));
 }
 
 test('delivers a task reminder, which is unread in the Inbox and opens its task', async ({ app, page }) => {
