@@ -6,11 +6,12 @@ import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { palette, spacing } from '@/constants/theme';
 import type { Block } from '@/features/planner/block';
-import { findCurrentOrNextBlock, isInProgress } from '@/features/planner/blockRules';
-import { getBlockTitle } from '@/features/planner/blockText';
+import { canBeDone, findCurrentOrNextBlock, isInProgress } from '@/features/planner/blockRules';
+import { describeTimeRange, getBlockTitle } from '@/features/planner/blockText';
 import { createPlannerStore } from '@/features/planner/plannerStore';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureStore } from '@/hooks/useRuntime';
@@ -27,8 +28,9 @@ interface NextBlockCardProps {
 
 export function NextBlockCard({ today, minuteOfDay, blocks, isLoading }: NextBlockCardProps): ReactNode {
   const navigation = useAppNavigation();
-  const { t, formatDuration, formatTimeRange } = useTranslation();
-  const { setBlockDone } = useFeatureStore(createPlannerStore);
+  const translation = useTranslation();
+  const { t, formatDuration } = translation;
+  const { setBlockDone, saveBlock } = useFeatureStore(createPlannerStore);
   const block = findCurrentOrNextBlock(blocks, minuteOfDay);
   const openPlanner = (date?: CalendarDate): void =>
     navigation.navigate('Tabs', { screen: 'Planner', params: { section: 'day', date } });
@@ -62,7 +64,19 @@ export function NextBlockCard({ today, minuteOfDay, blocks, isLoading }: NextBlo
     ? t('home.now', { duration: formatDuration(block.endMin - minuteOfDay) })
     : t('home.next', { duration: formatDuration(block.startMin - minuteOfDay) });
   const title = getBlockTitle(block, t);
-  const timeRange = formatTimeRange(block.startMin, block.endMin);
+  const timeRange = describeTimeRange(block, translation);
+  const isCheckable = isCurrent && canBeDone(block);
+
+  // A done block leaves this card, so it cannot be unchecked here.
+  const finishBlock = (): void => {
+    void setBlockDone(block, true);
+    showToast({
+      tone: 'success',
+      message: t('focus.markedDone', { title }),
+      action: { label: t('common.undo'), onPress: () => void saveBlock(block) },
+    });
+  };
+
   return (
     <Card style={styles.card}>
       <Touchable
@@ -82,14 +96,10 @@ export function NextBlockCard({ today, minuteOfDay, blocks, isLoading }: NextBlo
             {timeRange}
           </Text>
         </View>
-        {!isCurrent && <Icon name="chevron-right" color="textSecondary" />}
+        {!isCheckable && <Icon name="chevron-right" color="textSecondary" />}
       </Touchable>
-      {isCurrent && (
-        <CheckButton
-          label={t('home.markDone', { title })}
-          isChecked={block.done}
-          onChange={(isDone) => void setBlockDone(block, isDone)}
-        />
+      {isCheckable && (
+        <CheckButton label={t('home.markDone', { title })} isChecked={block.done} onChange={finishBlock} />
       )}
     </Card>
   );

@@ -21,7 +21,7 @@ it('shows the rounded completion of today', async () => {
 it('shows the next block and the time until it starts', async () => {
   await launchWithBlocks();
   expect(
-    await screen.findByRole('button', { name: 'Next · in 20 min, Revision, 11:00 – 12:30' }),
+    await screen.findByRole('button', { name: 'Next · in 20 min, Revision, 11:00 AM to 12:30 PM' }),
   ).toBeOnTheScreen();
 });
 
@@ -30,6 +30,22 @@ it('finishes the current block with one press', async () => {
   await app.advanceMinutes(30);
   await app.press('Mark Revision done', 'checkbox');
   expect(await screen.findByText('67%')).toBeOnTheScreen();
+});
+
+it('reopens the finished block with Undo', async () => {
+  const app = await launchWithBlocks();
+  await app.advanceMinutes(30);
+  await app.press('Mark Revision done', 'checkbox');
+  await screen.findByText('67%');
+  await app.press('Undo');
+  expect(await screen.findByText('33%')).toBeOnTheScreen();
+});
+
+it('has no checkbox for a current block whose checklist is empty', async () => {
+  const block = createTestBlock({ title: 'Revision', startMin: 600, endMin: 660 });
+  await launchApp({ seed: (runtime) => saveBlocks(runtime, [{ ...block, mode: 'checklist' }]) });
+  await screen.findByText('Revision');
+  expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
 it('rolls over at midnight while it is open', async () => {
