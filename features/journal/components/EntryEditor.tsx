@@ -34,8 +34,10 @@ export function EntryEditor({ date, storedText, ...titles }: EntryEditorProps): 
   const { t, formatNumber } = useTranslation();
   const { appLifecycle } = useServices();
   const { saveText } = useFeatureStore(createJournalStore);
-  const [initialText] = useState(storedText);
+  const [isNewEntry] = useState(storedText === '');
   const [text, setText] = useState(storedText);
+  // Undo restores this, because the last text before a clearing by backspace is a single character.
+  const [longestText, setLongestText] = useState(storedText);
   const [refusedLength, setRefusedLength] = useState<number>();
   const [autosave] = useState(() => new JournalAutosave((nextText) => saveText(date, nextText)));
   const saveState = useStore(autosave.store, (state) => state.saveState);
@@ -43,8 +45,8 @@ export function EntryEditor({ date, storedText, ...titles }: EntryEditorProps): 
   const limit = formatNumber(MAX_ENTRY_LENGTH);
 
   const offerUndoIfCleared = useEffectEvent(() => {
-    if (!isBlank || initialText === '') return;
-    const action = { label: t('common.undo'), onPress: () => void saveText(date, initialText) };
+    if (!isBlank || longestText.trim() === '') return;
+    const action = { label: t('common.undo'), onPress: () => void saveText(date, longestText) };
     showToast({ message: t('journal.deleted'), icon: 'trash-can-outline', action });
   });
 
@@ -62,6 +64,7 @@ export function EntryEditor({ date, storedText, ...titles }: EntryEditorProps): 
     setRefusedLength(length > MAX_ENTRY_LENGTH ? length : undefined);
     if (length > MAX_ENTRY_LENGTH) return;
     setText(nextText);
+    if (nextText.length >= longestText.length) setLongestText(nextText);
     autosave.setText(nextText);
   }
 
@@ -95,7 +98,7 @@ export function EntryEditor({ date, storedText, ...titles }: EntryEditorProps): 
         <Card style={styles.page}>
           <TextInput
             multiline
-            autoFocus={initialText === ''}
+            autoFocus={isNewEntry}
             label={t('journal.entry')}
             placeholder={t('journal.placeholder')}
             value={text}

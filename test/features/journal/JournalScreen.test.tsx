@@ -62,6 +62,15 @@ it('restores a cleared entry with Undo', async () => {
   expect(getStoredText(app)).toBe('Stored text');
 });
 
+it('restores text that was typed and cleared in one visit with Undo', async () => {
+  const app = await launchApp();
+  const input = await openEditor(app);
+  for (const text of ['A new entry', 'A', '']) fireEvent.changeText(input, text);
+  await app.press('Back');
+  await app.press('Undo');
+  expect(getStoredText(app)).toBe('A new entry');
+});
+
 it('accepts 20,000 characters, counting an emoji as one', async () => {
   const app = await launchWithEntry();
   fireEvent.changeText(await openEditor(app), `${'क'.repeat(19_999)}🙂`);
