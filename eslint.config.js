@@ -64,7 +64,7 @@ module.exports = defineConfig([
     files: SHIPPED_FILES,
     rules: {
       'import/no-nodejs-modules': 'error',
-      'react/jsx-no-literals': ['error', { allowedStrings: ['%', '·', '×', '/', '→'] }],
+      'react/jsx-no-literals': ['error', { allowedStrings: ['KB', '%', '·', '×', '/', '→'] }],
       'no-restricted-globals': ['error', 'Buffer', '__DEV__', 'fetch', 'WebAssembly', 'document'],
       'no-restricted-syntax': [
         'error',

@@ -1,5 +1,5 @@
-const path = require('node:path');
 const { AndroidConfig, withDangerousMod } = require('expo/config-plugins');
+const path = require('node:path');
 
 const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
 const METRO_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.ACCESS_NETWORK_STATE'];

@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string } from 'yup';
 import { calendarDateSchema, instantSchema } from '@/utils/fieldSchemas';
 
 export const MAX_ENTRY_LENGTH = 20_000;
@@ -9,8 +9,6 @@ const journalEntrySchema = object({
   text: string().required(),
   updatedAt: instantSchema.required(),
 });
-
-export type JournalEntry = InferType<typeof journalEntrySchema>;
 
 /** Keyed by date. */
 export const journalCollection = { name: 'journal', schema: journalEntrySchema };

@@ -12,8 +12,6 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   more: 'More options',
-  moveDown: 'Move down',
-  moveUp: 'Move up',
   open: 'Open',
   remove: 'Remove',
   rename: 'Rename',

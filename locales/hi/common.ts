@@ -14,8 +14,6 @@ export const common: typeof english = {
   edit: 'बदलें',
   loading: 'लोड हो रहा है',
   more: 'और विकल्प',
-  moveDown: 'नीचे ले जाएँ',
-  moveUp: 'ऊपर ले जाएँ',
   open: 'खोलें',
   remove: 'हटाएँ',
   rename: 'नाम बदलें',

@@ -1,7 +1,7 @@
+import { DOMParser } from '@xmldom/xmldom';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DOMParser } from '@xmldom/xmldom';
 import { runExpo } from '@/dev/scripts/runExpo';
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'dinpatra-prebuild-'));

@@ -1,5 +1,5 @@
-import { crc32 } from 'node:zlib';
 import { assert, nat, property, uint8Array } from 'fast-check';
+import { crc32 } from 'node:zlib';
 import { updateCrc32 } from '@/utils/updateCrc32';
 
 it('equals the CRC of zlib, wherever the data is split', () => {

@@ -61,15 +61,6 @@ export function createFileBody(
   };
 }
 
-export function concatenateBodies(bodies: StreamBody[]): StreamBody {
-  return {
-    length: bodies.reduce((total, body) => total + body.length, 0),
-    *readChunks() {
-      for (const body of bodies) yield* body.readChunks();
-    },
-  };
-}
-
 export function concatenateChunks(chunkIterable: Iterable<Uint8Array>): Uint8Array {
   const chunks = [...chunkIterable];
   if (chunks.length === 1 && chunks[0]) return chunks[0];

@@ -1,6 +1,6 @@
+import { unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-import { unzipSync } from 'fflate';
 import { readFileBytes, writeFileBytes } from '@/services/files/fileBytes';
 import { writeZip } from '@/services/files/writeZip';
 import { createTestServices } from '../../support/createTestServices';
