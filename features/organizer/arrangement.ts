@@ -50,6 +50,7 @@ export function movePages(pages: Arrangement, selection: PageSelection, targetIn
 export function toReorderOptions(pages: Arrangement): ReorderPagesOptions {
   return {
     pageOrder: pages.map(({ pageNumber }) => pageNumber),
+    deletesOmittedPages: true,
     rotationsDegrees: pages.map(({ rotationDegrees }) => rotationDegrees),
   };
 }

@@ -61,8 +61,10 @@ export const noOptionsSchema = object({});
 export const pageRangesSchema = object({ pageRanges: string().trim().required() });
 
 export const reorderPagesSchema = object({
-  /** 1-based page numbers in output order. A page that is left out is deleted. */
+  /** 1-based page numbers in output order. */
   pageOrder: array(number().integer().min(1).required()).min(1).required(),
+  /** Without it, a `pageOrder` that leaves out a page is refused. */
+  deletesOmittedPages: boolean(),
   /** Clockwise rotation to add to each entry of `pageOrder`. */
   rotationsDegrees: array(
     number()

@@ -79,10 +79,16 @@ export function deletePages(toolContext: ToolContext<PageRangesOptions>): Promis
 }
 
 export function reorderPages(toolContext: ToolContext<ReorderPagesOptions>): Promise<ToolOutput[]> {
-  const { pageOrder, rotationsDegrees } = toolContext.options;
+  const { pageOrder, deletesOmittedPages, rotationsDegrees } = toolContext.options;
   return writeOutputs(toolContext, (pages) => {
     if (new Set(pageOrder).size < pageOrder.length) {
       throw new JobError('invalidOptions', 'pageOrder repeats a page number');
+    }
+    if (pageOrder.length < pages.length && !deletesOmittedPages) {
+      throw new JobError(
+        'invalidOptions',
+        `pageOrder.length=${pageOrder.length}, expected pageCount=${pages.length}`,
+      );
     }
     if (rotationsDegrees && rotationsDegrees.length !== pageOrder.length) {
       const message = `rotationsDegrees.length=${rotationsDegrees.length}, expected ${pageOrder.length}`;

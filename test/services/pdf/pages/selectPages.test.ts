@@ -129,8 +129,10 @@ describe('deletePages', () => {
 });
 
 describe('reorderPages', () => {
-  it('writes the pages in pageOrder and deletes those left out', async () => {
-    const { pageTexts } = await runAndRead('reorderPages', [buildPdf()], { options: { pageOrder: [3, 1] } });
+  it('writes the pages in pageOrder and, with deletesOmittedPages, deletes those left out', async () => {
+    const { pageTexts } = await runAndRead('reorderPages', [buildPdf()], {
+      options: { pageOrder: [3, 1], deletesOmittedPages: true },
+    });
     expect(pageTexts).toEqual(['Page 3', 'Page 1']);
   });
 
@@ -151,12 +153,12 @@ describe('reorderPages', () => {
     expect(pages.map((page) => page.Rotate)).toEqual([90, undefined]);
   });
 
-  it.each([{ pageOrder: [1, 4] }, { pageOrder: [1, 1] }, { pageOrder: [1, 2], rotationsDegrees: [90] }])(
-    'rejects options=%j',
-    async (options) => {
-      expect((await runPdfTool('reorderPages', [buildPdf()], { options })).error?.code).toBe(
-        'invalidOptions',
-      );
-    },
-  );
+  it.each([
+    { pageOrder: [3, 1] },
+    { pageOrder: [1, 2, 4] },
+    { pageOrder: [1, 1, 2] },
+    { pageOrder: [1, 2, 3], rotationsDegrees: [90] },
+  ])('rejects options=%j', async (options) => {
+    expect((await runPdfTool('reorderPages', [buildPdf()], { options })).error?.code).toBe('invalidOptions');
+  });
 });
