@@ -82,13 +82,18 @@ export function mergeBlocks(blocks: readonly Block[], addedBlocks: readonly Bloc
   return [...blocks, ...addedBlocks.filter(({ id }) => !blocks.some((block) => block.id === id))];
 }
 
+/** True for the same title in any language. */
+export function hasSameTitle(first: Block, second: Block): boolean {
+  return first.title === second.title || (first.titleKey !== null && first.titleKey === second.titleKey);
+}
+
 /** True for blocks with the same time and the same title, in any language. Each study block is distinct. */
 export function isSameActivity(first: Block, second: Block): boolean {
   return (
     first.study === null &&
     first.startMin === second.startMin &&
     first.endMin === second.endMin &&
-    (first.title === second.title || (first.titleKey !== null && first.titleKey === second.titleKey))
+    hasSameTitle(first, second)
   );
 }
 

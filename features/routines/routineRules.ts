@@ -1,5 +1,5 @@
 import type { Block } from '@/features/planner/block';
-import { getBlockOutline, isSameActivity } from '@/features/planner/blockRules';
+import { getBlockOutline, hasSameTitle, isSameActivity } from '@/features/planner/blockRules';
 import { createTemplateBlocks, type Template } from '@/features/templates/template';
 import { WEEKDAYS, type CalendarDate } from '@/utils/calendarDate';
 import type { WeekTemplateIds } from './routine';
@@ -36,8 +36,9 @@ export function removeFilledBlocks(
 }
 
 /**
- * Returns the template's blocks for `date`, less those that the user has already planned in `dayBlocks`. Their
- * ids depend only on the arguments, so a fill that is repeated after a kill recognizes its own blocks.
+ * Returns the template's blocks for `date`, less those that the user has already planned in `dayBlocks`, also
+ * by applying the template and changing a block's time or title. Their ids depend only on the arguments, so a
+ * fill that is repeated after a kill recognizes its own blocks.
  */
 export function createRoutineBlocks(
   template: Template,
@@ -46,10 +47,17 @@ export function createRoutineBlocks(
 ): Block[] {
   const idPrefix = `${date}-${template.id}-`;
   const otherBlocks = dayBlocks.filter(({ id }) => !id.startsWith(idPrefix));
-  return createTemplateBlocks(template, date)
-    .map((block, index) => {
-      const id = idPrefix + index;
-      return { ...block, id, items: block.items.map((item) => ({ ...item, blockId: id })) };
-    })
-    .filter((block) => !otherBlocks.some((other) => isSameActivity(block, other)));
+  const routineBlocks = createTemplateBlocks(template, date).map((block, index) => {
+    const id = idPrefix + index;
+    return { ...block, id, items: block.items.map((item) => ({ ...item, blockId: id })) };
+  });
+  const editedBlocks = otherBlocks.filter(
+    (other) =>
+      other.templateId === template.id && !routineBlocks.some((block) => isSameActivity(block, other)),
+  );
+  return routineBlocks.filter(
+    (block) =>
+      !otherBlocks.some((other) => isSameActivity(block, other)) &&
+      !editedBlocks.some((other) => hasSameTitle(block, other) || block.startMin === other.startMin),
+  );
 }

@@ -86,6 +86,17 @@ describe('filling', () => {
     expect(await readTitles(TODAY)).toEqual(['History', 'Polity']);
   });
 
+  it.each([
+    ['time', { startMin: 1320, endMin: 1380 }, ['Walk']],
+    ['title', { title: 'Run' }, ['Run']],
+  ])('skips a block of the applied template whose %s was changed', async (_, changes, expectedTitles) => {
+    const { planner, templates, saveWeek, readTitles } = await launch();
+    await templates.applyTemplate(REST, TODAY, 'merge');
+    await planner.updateBlocks(TODAY, (blocks) => blocks.map((block) => ({ ...block, ...changes })));
+    await saveWeek(onMondays('rest'));
+    expect(await readTitles(TODAY)).toEqual(expectedTitles);
+  });
+
   it('does not restore the last block of a day after it was deleted', async () => {
     const { services, planner } = await launchWithRoutine('rest');
     await planner.updateBlocks(NEXT_MONDAY, () => []);
