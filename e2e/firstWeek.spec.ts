@@ -95,7 +95,7 @@ async function readTuesdayDigest(app: PreviewApp) {
   await resumeAt(app, '2027-01-12T08:05');
   expect((await listDeliveredTitles(app)).slice(-2)).toEqual(['Pack bag', 'Daily digest']);
   await app.press(/^Inbox, \d+ unread/);
-  await app.press(/^Daily digest, 1 task due.*10 blocks.*40% done/);
+  await app.press(/^Daily digest, 1 task due.*10 blocks.*1 task overdue.*40% done/);
   await expect(app.page.getByLabel('Done yesterday: 40%')).toBeVisible();
   await app.press('Back');
   await app.press('Back');

@@ -1,5 +1,5 @@
 import { getCompletion } from '@/features/planner/completion';
-import { filterTasksDueOn } from '@/features/tasks/taskRules';
+import { filterTasksDueBefore, filterTasksDueOn } from '@/features/tasks/taskRules';
 import { createMessage, type Message, type TranslationKey } from '@/locales/translate';
 import { addCalendarDays, parseClockTime, toInstant, type CalendarDate } from '@/utils/calendarDate';
 import type { Reminder, ReminderContent } from './reminder';
@@ -25,6 +25,8 @@ function getDigestContent(
           createCountMessage('reminders.messages.tasksDue', taskCount),
           createCountMessage('reminders.messages.blocks', blockCount),
         ];
+  const overdueCount = filterTasksDueBefore(sources.openTasks, date).length;
+  if (overdueCount > 0) body.push(createCountMessage('reminders.messages.tasksOverdue', overdueCount));
   if (percent !== null)
     body.push(createMessage('reminders.messages.completion', { date: previousDate, percent }));
   const title =

@@ -69,6 +69,14 @@ export function filterTasksDueOn(tasks: readonly Task[], date: CalendarDate): Ta
   });
 }
 
+/** Returns the tasks that were due before the local `date` and do not repeat on it. */
+export function filterTasksDueBefore(tasks: readonly Task[], date: CalendarDate): Task[] {
+  const startAt = toInstant(date).toISOString();
+  const earlierTasks = tasks.filter(({ dueAt }) => dueAt !== null && dueAt < startAt);
+  const repeatingTasks = new Set(filterTasksDueOn(earlierTasks, date));
+  return earlierTasks.filter((task) => !repeatingTasks.has(task));
+}
+
 /** Sorts by due time, then by creation time. */
 export function sortTasks(tasks: readonly Task[]): Task[] {
   const getSortKey = ({ dueAt, createdAt, id }: Task): string => `${dueAt}/${createdAt}/${id}`;

@@ -14,7 +14,8 @@ import { getBlockTitle } from '@/features/planner/blockText';
 import { formatPercent, getCompletion } from '@/features/planner/completion';
 import { useBlocks } from '@/features/planner/useBlocks';
 import { TaskRow } from '@/features/tasks/components/TaskRow';
-import { filterTasksDueOn } from '@/features/tasks/taskRules';
+import type { Task } from '@/features/tasks/task';
+import { filterTasksDueBefore, filterTasksDueOn } from '@/features/tasks/taskRules';
 import { useOpenTaskGroups } from '@/features/tasks/useTasks';
 import { useToday } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -32,8 +33,17 @@ export function DigestScreen({ route, navigation }: ScreenProps<'Digest'>): Reac
   const { blocks, isLoading: areBlocksLoading } = useBlocks(date);
   const previousDay = useBlocks(addCalendarDays(date, -1));
   const tasks = filterTasksDueOn([...groups.overdue, ...groups.today, ...groups.upcoming], date);
+  const overdueTasks = filterTasksDueBefore(groups.overdue, date);
   const openPlanner = (section: PlannerSection): void =>
     navigation.popTo('Tabs', { screen: 'Planner', params: { section, date: isToday ? undefined : date } });
+
+  const renderTasks = (listedTasks: Task[]): ReactNode => (
+    <RowGroup>
+      {listedTasks.slice(0, MAX_TASK_ROW_COUNT).map((task) => (
+        <TaskRow key={task.id} task={task} impliedDate={date} />
+      ))}
+    </RowGroup>
+  );
 
   const content = (
     <>
@@ -66,11 +76,13 @@ export function DigestScreen({ route, navigation }: ScreenProps<'Digest'>): Reac
       {tasks.length === 0 ? (
         <Notice tone="neutral" icon="check-all" message={t('reminders.digest.noTasks')} />
       ) : (
-        <RowGroup>
-          {tasks.slice(0, MAX_TASK_ROW_COUNT).map((task) => (
-            <TaskRow key={task.id} task={task} impliedDate={date} />
-          ))}
-        </RowGroup>
+        renderTasks(tasks)
+      )}
+      {overdueTasks.length > 0 && (
+        <>
+          <SectionTitle title={t('tasks.overdue')} />
+          {renderTasks(overdueTasks)}
+        </>
       )}
       <SectionTitle
         title={t('reminders.digest.plan')}

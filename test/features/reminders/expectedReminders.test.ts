@@ -109,6 +109,14 @@ describe('summaries', () => {
     );
   });
 
+  it('give the digest the count of tasks from earlier days', async () => {
+    const app = await startHarness({ isDigestEnabled: true });
+    await app.addTask('Pay rent', '2027-01-11T11:00', null);
+    expect((await app.listPending())[0]).toBe(
+      '2027-01-12 08:00 | Daily digest | Nothing planned yet · 1 task overdue',
+    );
+  });
+
   it('give the review completion, focus minutes, done tasks and streak changes', async () => {
     const app = await startHarness({ isReviewEnabled: true, reviewWeekday: 1 });
     await saveBlocks(app.runtime, [createTestBlock({ done: true }), createTestBlock({ date: '2027-01-05' })]);

@@ -23,6 +23,16 @@ it.each(['Tasks due: 1', 'Blocks: 1', 'Done yesterday: 100%'])('shows "%s" in th
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
 
+it('lists a task from an earlier day in the digest', async () => {
+  const dueAt = new Date('2027-01-09T18:00').toISOString();
+  const app = await launchApp({
+    seed: (runtime) => runtime.getStore(createTaskStore).addTask({ title: 'Pay rent', dueAt }),
+  });
+  await app.navigate('Digest', { date: TODAY });
+  await screen.findByLabelText('Tasks due: 0');
+  expect(screen.getByText('Pay rent')).toBeOnTheScreen();
+});
+
 it('averages only the planned days in the review', async () => {
   const app = await launchApp({ seed });
   await app.navigate('Review', { date: TODAY });
