@@ -29,7 +29,7 @@ function ToastNotice({ props: notice, isVisible, hide }: ToastConfigParams<Notic
   };
   // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
   return (
-    <View aria-hidden={!isVisible} style={styles.container}>
+    <View aria-hidden={!isVisible} style={[styles.container, !isVisible && styles.leaving]}>
       <View style={[styles.toast, { borderColor: colors.border, boxShadow: `0 6px 20px ${colors.shadow}` }]}>
         <Notice {...notice} action={action} />
       </View>
@@ -51,5 +51,7 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
+  // A toast slides out over the tab bar and the footer, and must not take their presses.
+  leaving: { pointerEvents: 'none' },
   toast: { borderRadius: radius.button + 1, borderWidth: 1 },
 });
