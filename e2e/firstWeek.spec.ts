@@ -5,6 +5,7 @@ import {
   addProgress,
   checkInHabit,
   finishBlocks,
+  ignoreToastClicks,
   listDeliveredTitles,
   openSection,
   resumeAt,
@@ -114,7 +115,7 @@ async function useHindiOnWednesday(app: PreviewApp) {
   await app.press('हिन्दी', 'radio');
   await app.press('वापस');
   await app.press(/^इनबॉक्स, /);
-  await expect(app.page.getByText('Check in today to keep')).toHaveCount(0);
+  await expect(app.getText('2 दिन की स्ट्रीक बनाए रखने के लिए आज चेक-इन करें।')).toBeVisible();
   await app.press('वापस');
   await app.openTab('प्लानर');
   await app.press('लक्ष्य', 'radio');
@@ -198,6 +199,7 @@ async function restoreDeletedEntry(app: PreviewApp) {
 
 test('the figures of a first week agree on every screen and survive a restore', async ({ app }) => {
   test.setTimeout(WEEK_TIMEOUT_MS);
+  await ignoreToastClicks(app);
   await test.step('onboarding', () => completeOnboarding(app));
   await test.step('blocks and a routine', () => planBlocks(app));
   await test.step('tasks', () => addTasks(app));

@@ -40,3 +40,12 @@ export async function addProgress(app: PreviewApp, title: RegExp, amount: string
   await app.press('Add');
   await app.press('Back');
 }
+
+/** A toast slides over the tab bar, and the browser drops a click whose mouse-up lands on the toast. */
+export async function ignoreToastClicks(app: PreviewApp) {
+  await app.page.addInitScript(() => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync('[data-testid=toastAnimatedContainer] * { pointer-events: none !important }');
+    document.adoptedStyleSheets.push(sheet);
+  });
+}
