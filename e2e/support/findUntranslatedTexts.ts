@@ -31,7 +31,7 @@ export async function findUntranslatedTexts(page: Page): Promise<string[]> {
     const appText = text.replace(/[\w ()%#/+-]+\.(pdf|jpg|png|webp|zip)\b/g, '');
     const words = ` ${appText.replace(/[,:·]/g, ' ')} `;
     return (
-      (DATE_WORDS.test(appText) && !userData.includes(text)) ||
+      appText.split(', ').some((part) => DATE_WORDS.test(part) && !userData.includes(part)) ||
       ENGLISH_PHRASES.some(
         (phrase) => (appText === phrase || words.includes(` ${phrase} `)) && !userData.includes(phrase),
       )
