@@ -37,7 +37,7 @@ export function Header({ title, subtitle, overline, actions = [], headerContent 
         )}
         <View style={styles.titles}>
           {renderCaption(overline)}
-          <Text role="heading" size="title" color="onAccent" numberOfLines={1}>
+          <Text role="heading" size="title" color="onAccent" numberOfLines={2}>
             {title}
           </Text>
           {renderCaption(subtitle)}

@@ -45,5 +45,11 @@ const styles = StyleSheet.create({
     minHeight: 48,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '35%', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '35%',
+    marginLeft: spacing.xs,
+    justifyContent: 'center',
+  },
 });
