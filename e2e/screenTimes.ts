@@ -2,9 +2,6 @@
 import type { Page } from '@playwright/test';
 import { test } from './support/fixtures';
 
-// Chromium's JIT and a desktop processor are much faster than a phone.
-const CPU_SLOWDOWN = 4;
-
 /** Each step names the control to press, and a text that only the loaded screen has. */
 const STEPS = [
   ['Tools', 'Tools', 'Organize PDF'],
@@ -51,8 +48,6 @@ test('screen times with five years of data', async ({ app, page }) => {
   test.setTimeout(300_000);
   await app.launch({ path: '/?fiveYears' });
   await app.getText('3 active streaks').waitFor();
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
   console.log('| Screen | ms |\n| --- | --: |');
   for (const [name, label, expectedText] of STEPS) {
     await page.waitForTimeout(1000);
