@@ -1,5 +1,5 @@
-import type { tools as english } from '../en/tools';
 import { toolNames } from './toolNames';
+import type { tools as english } from '../en/tools';
 
 export const tools: typeof english = {
   hub: {
