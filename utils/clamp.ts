@@ -1,3 +1,4 @@
+/** `maximum` wins when it is below `minimum`. */
 export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }

@@ -1,4 +1,5 @@
 import type { CropBox, ImageSize } from '@/services/interfaces/ImageCodec';
+import { clamp } from '@/utils/clamp';
 
 export const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 export type Corner = (typeof CORNERS)[number];
@@ -14,11 +15,6 @@ export interface CropConstraints {
   /** Width / height. Undefined leaves the shape free. */
   aspectRatio?: number;
   minSizePx: number;
-}
-
-/** `maximum` wins when it is below `minimum`. */
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 export function isLeftCorner(corner: Corner): boolean {

@@ -34,7 +34,12 @@ export interface OpenPdfDocument extends PdfDocument {
 
 type LoadedFile = Pick<OpenPdfDocument, 'file' | 'lastSection' | 'trailer' | 'catalog'>;
 
-async function authenticate(job: PdfJob, file: PdfFile, trailer: PDFDict, password?: string): Promise<void> {
+async function attachDecryptor(
+  job: PdfJob,
+  file: PdfFile,
+  trailer: PDFDict,
+  password?: string,
+): Promise<void> {
   if (!getEntry(trailer, 'Encrypt')) return;
   const encryptDict = getDict(trailer, 'Encrypt');
   if (!encryptDict) throw createCorruptFileError('/Encrypt is not a dictionary');
@@ -65,7 +70,7 @@ async function loadIntactFile(job: PdfJob, file: PdfFile, password?: string): Pr
     if (file.readObjectAt(objectNumber, location)) break;
     throw createCorruptFileError(`objectNumber=${objectNumber} is not at offset=${location.offset}`);
   }
-  await authenticate(job, file, trailer, password);
+  await attachDecryptor(job, file, trailer, password);
   return { file, lastSection, trailer, catalog: getCatalog(trailer) };
 }
 
@@ -88,7 +93,7 @@ async function loadDamagedFile(job: PdfJob, file: PdfFile, password?: string): P
   }
   const { locations, trailer, catalogRef } = step.value;
   file.locations = file.scannedLocations = locations;
-  await authenticate(job, file, trailer, password);
+  await attachDecryptor(job, file, trailer, password);
   await addObjectStreamMembers(file, step.value, job.checkpoint);
   if (!getDict(getDict(trailer, 'Root'), 'Pages')) setEntry(trailer, 'Root', catalogRef);
   return { file, lastSection: undefined, trailer, catalog: getCatalog(trailer) };

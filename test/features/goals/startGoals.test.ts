@@ -14,7 +14,7 @@ async function setUpHabit() {
   return { services, goalStore, goalId, addCheckIn };
 }
 
-async function relaunch(services: TestServices) {
+async function relaunchGoals(services: TestServices) {
   const runtime = await createTestRuntime(services);
   await startGoals(runtime);
   return runtime;
@@ -24,7 +24,7 @@ it('updates the streak after a kill between the check-in and the goal', async ()
   const { services, goalId, addCheckIn } = await setUpHabit();
   const nextServices = killAfterWrites(services, 2);
   await addCheckIn(goalId, '2027-01-11');
-  const runtime = await relaunch(nextServices);
+  const runtime = await relaunchGoals(nextServices);
   expect((await runtime.getStore(createGoalStore).readGoal(goalId))?.currentStreak).toBe(2);
 });
 
@@ -32,20 +32,20 @@ it('removes the check-ins that a kill during deletion left', async () => {
   const { services, goalStore, goalId } = await setUpHabit();
   const nextServices = killAfterWrites(services, 1);
   await goalStore.deleteGoal(goalId);
-  await relaunch(nextServices);
+  await relaunchGoals(nextServices);
   expect(await nextServices.keyValueStore.getAllKeys()).toEqual(['header']);
 });
 
 it('sets aside an unreadable month that has no goal', async () => {
   const services = createTestServices();
   await services.keyValueStore.multiSet([['g1/goalCheckIn/deleted/2027-01', '{']]);
-  await relaunch(services);
+  await relaunchGoals(services);
   expect(await services.keyValueStore.getAllKeys()).not.toContain('g1/goalCheckIn/deleted/2027-01');
 });
 
 it('reads no record when nothing was cut off', async () => {
   const { services } = await setUpHabit();
   services.keyValueStore.readKeys.length = 0;
-  await relaunch(services);
+  await relaunchGoals(services);
   expect(services.keyValueStore.readKeys).toEqual(['header']);
 });

@@ -7,7 +7,7 @@ import { launchApp } from '@/test/support/launchApp';
 import { createTestBlock, saveBlocks, TODAY } from '@/test/support/plannerFixtures';
 import { listCalendarDates } from '@/utils/calendarDate';
 
-async function seed(runtime: AppRuntime) {
+async function seedRecords(runtime: AppRuntime) {
   await runtime
     .getStore(createTaskStore)
     .addTask({ title: 'Pay rent', dueAt: new Date('2027-01-11T18:00').toISOString() });
@@ -18,7 +18,7 @@ async function seed(runtime: AppRuntime) {
 }
 
 it.each(['Tasks due: 1', 'Blocks: 1', 'Done yesterday: 100%'])('shows "%s" in the digest', async (label) => {
-  const app = await launchApp({ seed });
+  const app = await launchApp({ seed: seedRecords });
   await app.navigate('Digest', { date: TODAY });
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
@@ -34,14 +34,14 @@ it('lists a task from an earlier day in the digest', async () => {
 });
 
 it('averages only the planned days in the review', async () => {
-  const app = await launchApp({ seed });
+  const app = await launchApp({ seed: seedRecords });
   await app.navigate('Review', { date: TODAY });
   expect(await screen.findByText('Over 2 planned days')).toBeOnTheScreen();
   expect(screen.getByText('50%')).toBeOnTheScreen();
 });
 
 it("shows each week's streak change in the review", async () => {
-  const app = await launchApp({ seed });
+  const app = await launchApp({ seed: seedRecords });
   await app.navigate('Review', { date: TODAY });
   expect(await screen.findByText('2 → 9 days')).toBeOnTheScreen();
   await app.press('Previous week');

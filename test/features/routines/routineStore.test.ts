@@ -30,7 +30,7 @@ const createTemplate = (id: string, titles: string[]) => ({
 const STUDY = createTemplate('study', ['Polity', 'History']);
 const REST = createTemplate('rest', ['Walk']);
 
-async function launch(services = createTestServices()) {
+async function launchRoutines(services = createTestServices()) {
   const runtime = await createTestRuntime(services);
   const templates = runtime.getStore(createTemplateStore);
   const planner = runtime.getStore(createPlannerStore);
@@ -41,7 +41,7 @@ async function launch(services = createTestServices()) {
 }
 
 async function launchWithRoutine(templateId = 'study') {
-  const app = await launch();
+  const app = await launchRoutines();
   await app.saveWeek(onMondays(templateId));
   return app;
 }
@@ -72,7 +72,7 @@ describe('filling', () => {
   });
 
   it('adds the next day at midnight', async () => {
-    const { services, saveWeek, fillDays, readTitles } = await launch();
+    const { services, saveWeek, fillDays, readTitles } = await launchRoutines();
     await saveWeek(assignWeekdays(EMPTY_WEEK, 'rest', [2]));
     services.clock.setTime(new Date('2027-01-12T00:00:00'));
     await fillDays([]);
@@ -80,7 +80,7 @@ describe('filling', () => {
   });
 
   it('skips a block that the day already has', async () => {
-    const { planner, saveWeek, readTitles } = await launch();
+    const { planner, saveWeek, readTitles } = await launchRoutines();
     await planner.saveBlock(createTestBlock({ title: 'History' }));
     await saveWeek(onMondays('study'));
     expect(await readTitles(TODAY)).toEqual(['History', 'Polity']);
@@ -90,7 +90,7 @@ describe('filling', () => {
     ['time', { startMin: 1320, endMin: 1380 }, ['Walk']],
     ['title', { title: 'Run' }, ['Run']],
   ])('skips a block of the applied template whose %s was changed', async (_, changes, expectedTitles) => {
-    const { planner, templates, saveWeek, readTitles } = await launch();
+    const { planner, templates, saveWeek, readTitles } = await launchRoutines();
     await templates.applyTemplate(REST, TODAY, 'merge');
     await planner.updateBlocks(TODAY, (blocks) => blocks.map((block) => ({ ...block, ...changes })));
     await saveWeek(onMondays('rest'));
@@ -100,13 +100,13 @@ describe('filling', () => {
   it('does not restore the last block of a day after it was deleted', async () => {
     const { services, planner } = await launchWithRoutine('rest');
     await planner.updateBlocks(NEXT_MONDAY, () => []);
-    expect(await (await launch(services)).readTitles(NEXT_MONDAY)).toEqual([]);
+    expect(await (await launchRoutines(services)).readTitles(NEXT_MONDAY)).toEqual([]);
   });
 
   it('reads no day at launch once the days are filled', async () => {
     const { services } = await launchWithRoutine();
     services.keyValueStore.readKeys.length = 0;
-    await launch(services);
+    await launchRoutines(services);
     expect(services.keyValueStore.readKeys.filter((key) => /blockDay|routineFill/.test(key))).toEqual([]);
   });
 
@@ -114,7 +114,7 @@ describe('filling', () => {
     const { services, runtime: firstRuntime } = await launchWithRoutine();
     firstRuntime.dispose();
     services.clock.advanceTime(8 * DAY_MS);
-    const { runtime } = await launch(services);
+    const { runtime } = await launchRoutines(services);
     expect(runtime.repository.getCollection(routineFillCollection).listKeys()[0]).toBe('2027-01-18/study');
   });
 
@@ -125,12 +125,12 @@ describe('filling', () => {
     });
     await fc.assert(
       fc.asyncProperty(weekArbitrary, fc.nat(32), async (templateIds, writeCount) => {
-        const { services, runtime, fillUpcomingDays } = await launch();
+        const { services, runtime, fillUpcomingDays } = await launchRoutines();
         await runtime.repository.getCollection(routineCollection).write(ROUTINE_KEY, { templateIds });
         const nextServices = killAfterWrites(services, writeCount);
         await fillUpcomingDays();
         const expectedIds = await listBlockIds(runtime);
-        const relaunched = await launch(nextServices);
+        const relaunched = await launchRoutines(nextServices);
         await relaunched.fillUpcomingDays();
         expect(await listBlockIds(relaunched.runtime)).toEqual(expectedIds);
       }),
@@ -170,7 +170,7 @@ describe('changing a routine', () => {
   it('clears every filled day after a restart, however far ahead', async () => {
     const { services, fillDays } = await launchWithRoutine('office');
     await fillDays(['2027-06-07']);
-    const { runtime, saveWeek } = await launch(services);
+    const { runtime, saveWeek } = await launchRoutines(services);
     await saveWeek(EMPTY_WEEK);
     expect(listDates(runtime)).toEqual([]);
   });

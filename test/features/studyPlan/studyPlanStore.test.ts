@@ -16,7 +16,7 @@ import { addTestPlan, readPageProgress, readPlan, readStudyBlocks } from '../../
 
 const DAY_MS = 86_400_000;
 
-async function launch(services: TestServices) {
+async function launchStudyPlans(services: TestServices) {
   const runtime = await createTestRuntime(services);
   await Promise.all([startGoals(runtime), startStudyPlans(runtime)]);
   return { runtime, waitForSync: () => runtime.getStore(createStudyProgressStore).syncProgress([]) };
@@ -24,7 +24,7 @@ async function launch(services: TestServices) {
 
 async function setUpPlan(changes?: Partial<StudyPlanDraft>) {
   const services = createTestServices();
-  const { runtime, waitForSync } = await launch(services);
+  const { runtime, waitForSync } = await launchStudyPlans(services);
   const goalId = await addTestPlan(runtime, changes);
   const planner = runtime.getStore(createPlannerStore);
   const store = runtime.getStore(createStudyPlanStore);
@@ -81,7 +81,7 @@ describe('progress', () => {
       const { services, goalId, blocks, setDone } = await setUpPlan();
       const nextServices = killAfterWrites(services, writeCount);
       await setDone(blocks[0]);
-      const { runtime, waitForSync } = await launch(nextServices);
+      const { runtime, waitForSync } = await launchStudyPlans(nextServices);
       await runtime.getStore(createPlannerStore).readBlocks(TODAY);
       await waitForSync();
       expect(await readPageProgress(runtime, goalId)).toBe(4);
@@ -188,9 +188,9 @@ describe('deleting the goal', () => {
 
 it('removes a plan whose goal a kill cut off', async () => {
   const services = createTestServices();
-  const { runtime } = await launch(services);
+  const { runtime } = await launchStudyPlans(services);
   const nextServices = killAfterWrites(services, 1);
   await addTestPlan(runtime);
-  await launch(nextServices);
+  await launchStudyPlans(nextServices);
   expect(await nextServices.keyValueStore.getAllKeys()).toEqual(['header']);
 });

@@ -26,7 +26,7 @@ function createPdf({ info, xmp }: { info?: Record<string, string>; xmp?: string 
   });
 }
 
-async function edit(
+async function applyChanges(
   changes: object,
   contents: Parameters<typeof createPdf>[0] = { info: OLD_INFO, xmp: OLD_XMP },
 ) {
@@ -40,7 +40,12 @@ const read = async (bytes: Uint8Array) => readPdfMetadata(services, { path: awai
 
 describe('editMetadata', () => {
   it('writes every field to the Info dictionary', async () => {
-    const { pdf } = await edit({ title: 'अंकपत्र (2027) \\', author: 'A 🙂', subject: 'S', keywords: 'tax' });
+    const { pdf } = await applyChanges({
+      title: 'अंकपत्र (2027) \\',
+      author: 'A 🙂',
+      subject: 'S',
+      keywords: 'tax',
+    });
     expect(pdf.getMetadata()).toMatchObject({
       title: 'अंकपत्र (2027) \\',
       author: 'A 🙂',
@@ -55,11 +60,11 @@ describe('editMetadata', () => {
     [{ subject: '<b> & c' }, /<dc:description[^>]*><rdf:Alt><rdf:li[^>]*>&lt;b&gt; &amp; c</],
     [{ keywords: 'a, b' }, /Keywords[^>]*>a, b<.*<rdf:Bag><rdf:li>a<\/rdf:li><rdf:li>b<\/rdf:li><\/rdf:Bag>/],
   ])('writes %j to XMP', async (changes, expectedPattern) => {
-    expect((await edit(changes)).xmp).toMatch(expectedPattern);
+    expect((await applyChanges(changes)).xmp).toMatch(expectedPattern);
   });
 
   it('leaves no trace of cleared fields in the file', async () => {
-    const { bytes } = await edit(CLEARED, {
+    const { bytes } = await applyChanges(CLEARED, {
       info: { ...OLD_INFO, 'AAPL:Keywords': 'OldKeyword' },
       xmp: OLD_XMP,
     });
@@ -67,41 +72,43 @@ describe('editMetadata', () => {
   });
 
   it('leaves no trace of a cleared field in a malformed XMP packet', async () => {
-    const { bytes } = await edit(CLEARED, {
+    const { bytes } = await applyChanges(CLEARED, {
       xmp: OLD_XMP.replace('</dc:title>', '').replace('p:Author="', 'p:Author='),
     });
     expect(bytes.toString()).not.toContain('Old');
   });
 
   it('leaves no trace of a cleared field whose prefix is not declared', async () => {
-    const { bytes } = await edit(CLEARED, { xmp: OLD_XMP.replace(/xmlns:dc="[^"]*"/, '') });
+    const { bytes } = await applyChanges(CLEARED, { xmp: OLD_XMP.replace(/xmlns:dc="[^"]*"/, '') });
     expect(bytes.toString()).not.toContain('Old');
   });
 
   it('keeps a field that is omitted', async () => {
-    expect((await edit({ title: 'New' })).pdf.getAuthor()).toBe('OldAuthor');
+    expect((await applyChanges({ title: 'New' })).pdf.getAuthor()).toBe('OldAuthor');
   });
 
   it('keeps the translations of an unchanged title', async () => {
-    expect((await edit({ title: 'OldTitle' })).xmp).toContain('पुराना');
+    expect((await applyChanges({ title: 'OldTitle' })).xmp).toContain('पुराना');
   });
 
   it('keeps other XMP properties', async () => {
-    expect((await edit(CLEARED)).xmp).toContain('p:Producer="Scanner"');
+    expect((await applyChanges(CLEARED)).xmp).toContain('p:Producer="Scanner"');
   });
 
   it('makes XMP agree with Info for an omitted field', async () => {
-    expect((await edit({}, { info: { Title: 'Current' }, xmp: OLD_XMP })).xmp).not.toContain('OldTitle');
+    expect((await applyChanges({}, { info: { Title: 'Current' }, xmp: OLD_XMP })).xmp).not.toContain(
+      'OldTitle',
+    );
   });
 
   it('writes XMP that reads back without the Info dictionary', async () => {
     const metadata = { title: 'शीर्षक "1" ]]>', author: 'A', subject: 'S', keywords: 'a; b' };
-    const { xmp } = await edit(metadata, {});
+    const { xmp } = await applyChanges(metadata, {});
     expect(await read(await createPdf({ xmp }))).toEqual(metadata);
   });
 
   it('drops control characters, which XML cannot hold', async () => {
-    expect((await edit({ title: ' A\u0000\u0007B ' })).pdf.getTitle()).toBe('AB');
+    expect((await applyChanges({ title: ' A\u0000\u0007B ' })).pdf.getTitle()).toBe('AB');
   });
 });
 

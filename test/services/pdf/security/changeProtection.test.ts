@@ -22,7 +22,7 @@ function createStatement(): Promise<Uint8Array> {
   });
 }
 
-async function protect(newPassword: string): Promise<Buffer> {
+async function createProtectedPdf(newPassword: string): Promise<Buffer> {
   return (await getOutput('protectPdf', await createStatement(), { newPassword })).bytes;
 }
 
@@ -32,36 +32,45 @@ async function protectWithPeer(userPassword: string): Promise<Uint8Array> {
 
 describe('protectPdf', () => {
   it('writes a file that does not open without the password', async () => {
-    await expect(readPageTexts(await protect('1234'))).rejects.toThrow(/password/i);
+    await expect(readPageTexts(await createProtectedPdf('1234'))).rejects.toThrow(/password/i);
   });
 
   it.each(['1234', 'गुप्त-Pa55', ' two words ', '\u095bरूरी', 'क्\u200dष12', '🔒'.repeat(20), 'क'.repeat(32)])(
     'writes a file that PDFium opens with password=%s',
     async (password) => {
-      expect(await readPageTexts(await protect(password), password)).toEqual(['Balance']);
+      expect(await readPageTexts(await createProtectedPdf(password), password)).toEqual(['Balance']);
     },
   );
 
   it('writes a file that opens with the normalized password', async () => {
-    expect(await readPageTexts(await protect('\u095bरूरी'), 'ज\u093cरूरी')).toEqual(['Balance']);
+    expect(await readPageTexts(await createProtectedPdf('\u095bरूरी'), 'ज\u093cरूरी')).toEqual(['Balance']);
   });
 
   it('uses AES-256 at revision 6', async () => {
-    const pdf = await PDF.load(await protect('1234'), { credentials: '1234' });
+    const pdf = await PDF.load(await createProtectedPdf('1234'), { credentials: '1234' });
     expect(pdf.getSecurity()).toMatchObject({ algorithm: 'AES-256', revision: 6 });
   });
 
   it('leaves no readable string or stream', async () => {
     const hexMarker = Buffer.from(MARKER).toString('hex');
-    expect((await protect('1234')).toString('latin1')).not.toMatch(new RegExp(`${MARKER}|${hexMarker}`, 'i'));
+    expect((await createProtectedPdf('1234')).toString('latin1')).not.toMatch(
+      new RegExp(`${MARKER}|${hexMarker}`, 'i'),
+    );
   });
 
   it('keeps the title', async () => {
-    expect((await PDF.load(await protect('1234'), { credentials: '1234' })).getTitle()).toBe(MARKER);
+    expect((await PDF.load(await createProtectedPdf('1234'), { credentials: '1234' })).getTitle()).toBe(
+      MARKER,
+    );
   });
 
   it('replaces an existing password', async () => {
-    const { bytes } = await getOutput('protectPdf', await protect('old1'), { newPassword: 'new1' }, 'old1');
+    const { bytes } = await getOutput(
+      'protectPdf',
+      await createProtectedPdf('old1'),
+      { newPassword: 'new1' },
+      'old1',
+    );
     expect(await readPageTexts(bytes, 'new1')).toEqual(['Balance']);
   });
 
@@ -124,12 +133,12 @@ describe('decryptToTemporaryFile', () => {
     decryptToTemporaryFile({ services, checkpoint: createCheckpoint() }, { path, password });
 
   it('returns a copy that opens without a password', async () => {
-    const { path } = await decrypt(await writeInput(await protect('1234')), '1234');
+    const { path } = await decrypt(await writeInput(await createProtectedPdf('1234')), '1234');
     expect(await readPageTexts(readBytes(path))).toEqual(['Balance']);
   });
 
   it('deletes the copy on release', async () => {
-    const file = await decrypt(await writeInput(await protect('1234')), '1234');
+    const file = await decrypt(await writeInput(await createProtectedPdf('1234')), '1234');
     file.release();
     expect(services.fileStore.getFileSize(file.path)).toBeNull();
   });

@@ -12,7 +12,7 @@ const toText = (bytes: Uint8Array) => Buffer.from(bytes).toString('latin1');
 const parseDict = (text: string) =>
   PDFObjectParser.forBytes(Buffer.from(text), PDFContext.create()).parseObject() as PDFDict;
 
-function open({ encryptDict }: Pick<Vector, 'encryptDict'>, password?: string) {
+function openVector({ encryptDict }: Pick<Vector, 'encryptDict'>, password?: string) {
   const context = { pdfCrypto: createFakePdfCrypto(), checkpoint: createCheckpoint() };
   return openDecryptor({
     ...context,
@@ -32,7 +32,7 @@ async function decryptStream(vector: Vector, password: string, dict = parseDict(
     length: bytes.length,
     readBytes: (offset: number, length: number) => bytes.subarray(offset, offset + length),
   };
-  const body = (await open(vector, password)).decryptStream(dict, range, OBJECT_ID);
+  const body = (await openVector(vector, password)).decryptStream(dict, range, OBJECT_ID);
   return { text: toText(readBodyBytes(body)), length: body.length };
 }
 
@@ -56,16 +56,16 @@ describe.each([
   });
 
   it('decrypts a string with the owner password', async () => {
-    const decryptor = await open(vector, 'owner');
+    const decryptor = await openVector(vector, 'owner');
     expect(toText(decryptor.decryptString(fromHex(vector.ciphertext), OBJECT_ID))).toBe(PLAINTEXT);
   });
 
   it('rejects a wrong password', async () => {
-    await expect(open(vector, 'wrong')).rejects.toMatchObject({ code: 'incorrectPassword' });
+    await expect(openVector(vector, 'wrong')).rejects.toMatchObject({ code: 'incorrectPassword' });
   });
 
   it('asks for a password when none is given', async () => {
-    await expect(open(vector)).rejects.toMatchObject({ code: 'passwordRequired' });
+    await expect(openVector(vector)).rejects.toMatchObject({ code: 'passwordRequired' });
   });
 });
 
@@ -74,7 +74,7 @@ it.each([
   ['owner', true],
   ['wrong', false],
 ])('opens a file with an empty user password given password=%s', async (password, isPasswordCorrect) => {
-  expect(await open(VECTORS.revision4OwnerOnly, password)).toMatchObject({
+  expect(await openVector(VECTORS.revision4OwnerOnly, password)).toMatchObject({
     requiresPassword: false,
     isPasswordCorrect,
   });
@@ -135,12 +135,12 @@ it('removes the /Crypt filter and keeps the others', async () => {
 it.each(['<</Filter/Adobe.PubSec/R 4>>', '<</Filter/Standard/R 7>>'])(
   'rejects %s as unsupported',
   async (encryptDict) => {
-    await expect(open({ encryptDict })).rejects.toMatchObject({ code: 'unsupportedEncryption' });
+    await expect(openVector({ encryptDict })).rejects.toMatchObject({ code: 'unsupportedEncryption' });
   },
 );
 
 it('rejects a dictionary without /UE as corrupt', async () => {
-  await expect(open(editDict(VECTORS.revision6, '/UE', '/XX'))).rejects.toMatchObject({
+  await expect(openVector(editDict(VECTORS.revision6, '/UE', '/XX'))).rejects.toMatchObject({
     code: 'corruptFile',
   });
 });
